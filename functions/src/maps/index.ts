@@ -1,0 +1,5 @@
+import type { ServerContext } from '../shared/context';
+
+export function createMapFunctions(_context: ServerContext) {
+  return {};
+}

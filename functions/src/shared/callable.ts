@@ -1,0 +1,66 @@
+import {
+  HttpsError,
+  onCall,
+  type CallableFunction,
+  type CallableOptions,
+  type CallableRequest,
+} from 'firebase-functions/https';
+import type { z } from 'zod';
+
+import type { Endpoint } from '@/src/lib/model/api/endpoint';
+
+import type { ServerContext } from './context';
+import { getUserRef, type UserDocument } from './users';
+
+export interface Caller {
+  userId: string;
+  user: UserDocument;
+  /** When this session signed in, in epoch milliseconds. */
+  signedInAt: number;
+}
+
+type Callable = CallableFunction<unknown, Promise<unknown>>;
+
+function parseRequest<Request extends z.ZodType>(
+  endpoint: Endpoint<Request>,
+  data: unknown,
+): z.output<Request> {
+  const parsed = endpoint.request.safeParse(data);
+  if (parsed.success) return parsed.data;
+  const fields = parsed.error.issues.map((issue) => issue.path.join('.') || 'data').join(', ');
+  throw new HttpsError('invalid-argument', `${endpoint.name}: invalid value for ${fields}`);
+}
+
+async function requireCaller(context: ServerContext, { auth }: CallableRequest<unknown>): Promise<Caller> {
+  // Only this app's sign-in functions issue custom tokens and create the user document.
+  if (auth?.token.firebase.sign_in_provider === 'custom') {
+    const user = (await getUserRef(context.db, auth.uid).get()).data();
+    if (user) return { userId: auth.uid, user, signedInAt: auth.token.auth_time * 1000 };
+  }
+  throw new HttpsError('unauthenticated', 'The caller has no Offshoot account');
+}
+
+/** A callable that needs no account: sign-in and the public map read. */
+export function createPublicCallable<Request extends z.ZodType, Response extends z.ZodType>(
+  endpoint: Endpoint<Request, Response>,
+  handle: (input: z.output<Request>, request: CallableRequest<unknown>) => Promise<z.input<Response>>,
+  options: CallableOptions = {},
+): Callable {
+  return onCall(options, async (request) => handle(parseRequest(endpoint, request.data), request));
+}
+
+export function createCallable<Request extends z.ZodType, Response extends z.ZodType>(
+  context: ServerContext,
+  endpoint: Endpoint<Request, Response>,
+  handle: (
+    context: ServerContext,
+    caller: Caller,
+    input: z.output<Request>,
+  ) => Promise<z.input<Response> | void>,
+  options: CallableOptions = {},
+): Callable {
+  return onCall(options, async (request) => {
+    const caller = await requireCaller(context, request);
+    return handle(context, caller, parseRequest(endpoint, request.data));
+  });
+}
