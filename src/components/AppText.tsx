@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import { colors, typography } from '@/constants/tokens';
+
+export const TONE_COLORS = {
+  primary: colors.textPrimary,
+  secondary: colors.textSecondary,
+  tertiary: colors.textTertiary,
+  accent: colors.accent,
+  onAccent: colors.onAccent,
+  danger: colors.danger,
+  warning: colors.warning,
+  info: colors.info,
+} as const;
+
+export type Tone = keyof typeof TONE_COLORS;
+
+interface AppTextProps extends TextProps {
+  variant?: keyof typeof typography;
+  tone?: Tone;
+}
+
+export const MAX_FONT_SCALE = 2;
+
+export function AppText({
+  variant = 'body',
+  tone = 'primary',
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+      style={[typography[variant], { color: TONE_COLORS[tone] }, style]}
+    />
+  );
+}

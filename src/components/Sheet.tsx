@@ -1,0 +1,177 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  useBottomSheet,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { createContext, use, useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radii, sizes, spacing } from '@/constants/tokens';
+import { useBackHandler } from '@/src/lib/device/backHandler';
+import { registerOpenSheet } from '@/src/lib/overlays/sheets';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+const FULL_SNAP_POINTS = ['100%'];
+/** In shorter windows the sheet also covers the screen's header. */
+const MIN_HEIGHT_WITH_HEADER = 640;
+const SCREEN_HEADER_HEIGHT = 68;
+
+// The library gives its handle component no custom props.
+const TitleContext = createContext('');
+
+function SheetHeader(): ReactElement {
+  const { close } = useBottomSheet();
+  return (
+    <View>
+      <View style={styles.handle} />
+      <View style={styles.header}>
+        <AppText
+          variant="title"
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
+          {use(TitleContext)}
+        </AppText>
+        <IconButton icon="close" label="Close" onPress={() => close()} />
+      </View>
+    </View>
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, styles.background]} />;
+}
+
+function Backdrop({
+  opacity,
+  style,
+  ...props
+}: BottomSheetBackdropProps & { opacity: number }): ReactElement {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={opacity}
+      accessibilityLabel="Dismiss sheet"
+      style={[style, styles.scrim]}
+    />
+  );
+}
+
+function DimmedBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return <Backdrop {...props} opacity={1} />;
+}
+
+function LightBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return <Backdrop {...props} opacity={0.1} />;
+}
+
+interface SheetProps {
+  title: string;
+  /** The parent must unmount the sheet in response. */
+  onClose: () => void;
+  /** "content" fits, pads and scrolls `children`. "full" gives them a fixed, unpadded box. */
+  size?: 'content' | 'full';
+  /** Caps a "content" sheet at half the window and keeps the screen behind it visible, for live previews. */
+  showsPreview?: boolean;
+  children: ReactNode;
+}
+
+/** A bottom sheet that is open while mounted. Render it as the last child of a view that fills the screen. */
+export function Sheet({
+  title,
+  onClose,
+  size = 'content',
+  showsPreview = false,
+  children,
+}: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  useBackHandler(onClose);
+  useEffect(() => registerOpenSheet(), []);
+  useEffect(() => () => Keyboard.dismiss(), []);
+
+  const hasRoomForHeader = window.height - keyboardHeight >= MIN_HEIGHT_WITH_HEADER;
+  const topInset = insets.top + (hasRoomForHeader ? SCREEN_HEADER_HEIGHT : spacing.sm);
+  const bottomInset = keyboardHeight > 0 ? 0 : insets.bottom;
+  const marginHorizontal = Math.max(0, (window.width - sizes.maxContentWidth) / 2);
+  const isFullSize = size === 'full';
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={[styles.overlay, { bottom: keyboardHeight }]}
+    >
+      <TitleContext value={title}>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          snapPoints={isFullSize ? FULL_SNAP_POINTS : undefined}
+          enableDynamicSizing={!isFullSize}
+          maxDynamicContentSize={showsPreview && hasRoomForHeader ? window.height / 2 : undefined}
+          enablePanDownToClose
+          enableContentPanningGesture={false}
+          topInset={topInset}
+          handleComponent={SheetHeader}
+          backgroundComponent={SheetBackground}
+          backdropComponent={showsPreview ? LightBackdrop : DimmedBackdrop}
+          onClose={onClose}
+          style={{ marginHorizontal }}
+        >
+          {isFullSize ? (
+            <View style={[styles.fullContent, { paddingBottom: bottomInset }]}>{children}</View>
+          ) : (
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View style={[styles.content, { paddingBottom: bottomInset + spacing.xl }]}>{children}</View>
+            </BottomSheetScrollView>
+          )}
+        </BottomSheet>
+      </TitleContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', top: 0, left: 0, right: 0 },
+  scrim: { backgroundColor: colors.sheetScrim },
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.page,
+    pointerEvents: 'none',
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.borderEmphasis,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.gutter,
+    paddingRight: spacing.sm,
+    paddingTop: spacing.xs,
+  },
+  title: { flex: 1 },
+  fullContent: { flex: 1 },
+  content: { gap: spacing.gutter, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+});

@@ -1,0 +1,117 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { CommandResult } from '@/src/lib/model/commandResult';
+import { setTopicCollapsed } from '@/src/lib/model/commands/editTopic';
+import { isTopicFolded, toggleFoldOverride, unfoldAncestors } from '@/src/lib/model/folding';
+import type { MapDocument } from '@/src/lib/model/mapDocument';
+import { canEditContent } from '@/src/lib/model/mapInfo';
+import type { StepInverse } from '@/src/lib/model/undo/invertStep';
+import { UndoHistory } from '@/src/lib/model/undo/undoHistory';
+import { dismissToast, showToast, useToastStore, type Toast } from '@/src/lib/overlays/toasts';
+import type { MapSession } from '@/src/lib/sync/mapSessionTypes';
+
+import { INITIAL_EDITOR_STATE, type EditorSheet, type EditorState } from './editorState';
+
+/** One open map: runs commands through undo and sync, and holds the view state. */
+export class Editor {
+  readonly store = createStore<EditorState>(() => INITIAL_EDITOR_STATE);
+  readonly mapId: string;
+  readonly document: MapDocument;
+  private readonly history: UndoHistory;
+  private undoToast: Toast | null = null;
+
+  constructor(
+    readonly session: MapSession,
+    readonly userId: string,
+  ) {
+    this.mapId = session.mapId;
+    this.document = session.document;
+    this.history = new UndoHistory(session.document, (patches) => session.submit(patches));
+  }
+
+  get state(): EditorState {
+    return this.store.getState();
+  }
+
+  get canEdit(): boolean {
+    return canEditContent(this.session.getStatus().role);
+  }
+
+  /**
+   * Applies a command's patches as one undo step, or shows its refusal. Returns whether it was accepted.
+   * Consecutive commands with the same `groupKey` form one step.
+   */
+  execute(result: CommandResult, groupKey?: string): boolean {
+    if (!result.ok) {
+      showToast(result.message, { tone: 'error' });
+      return false;
+    }
+    if (result.patches.length > 0) {
+      this.history.commit(result.patches, groupKey);
+      this.handleHistoryChange();
+    }
+    return true;
+  }
+
+  /** Offers to undo the last command, until another edit takes its place on the stack. */
+  showUndoToast(message: string): void {
+    showToast(message, { action: { label: 'Undo', onPress: this.undo } });
+    this.undoToast = useToastStore.getState().toast;
+  }
+
+  dismissUndoToast(): void {
+    if (this.undoToast && useToastStore.getState().toast === this.undoToast) dismissToast();
+  }
+
+  undo = (): void => this.handleHistoryChange(this.history.undo());
+
+  redo = (): void => this.handleHistoryChange(this.history.redo());
+
+  selectTopic(topicId: string | null): void {
+    this.store.setState({ selectedTopicId: topicId, selectedConnectionId: null });
+  }
+
+  /** Selects a topic and makes it visible: unfolds its ancestors locally and leaves a focus that excludes it. */
+  revealTopic(topicId: string): void {
+    const { focusTopicId, foldOverrides } = this.state;
+    const pathIds = [topicId, ...this.document.getAncestorIds(topicId)];
+    this.store.setState({
+      selectedTopicId: topicId,
+      selectedConnectionId: null,
+      focusTopicId: focusTopicId !== null && pathIds.includes(focusTopicId) ? focusTopicId : null,
+      foldOverrides: unfoldAncestors(this.document, topicId, foldOverrides),
+    });
+  }
+
+  /** Reveals a topic and centres it. */
+  goToTopic(topicId: string): void {
+    if (!this.document.getTopic(topicId)) return;
+    this.revealTopic(topicId);
+    this.store.setState({ centerRequest: { topicId } });
+  }
+
+  /** Owners and editors fold for everyone. Viewers fold on their own device. */
+  toggleFold(topicId: string): void {
+    const topic = this.document.getTopic(topicId);
+    if (!topic) return;
+    if (!this.canEdit) {
+      this.store.setState({ foldOverrides: toggleFoldOverride(topic, this.state.foldOverrides) });
+      return;
+    }
+    const foldOverrides = new Map(this.state.foldOverrides);
+    this.execute(setTopicCollapsed(this.document, topicId, !isTopicFolded(topic, foldOverrides)));
+    if (foldOverrides.delete(topicId)) this.store.setState({ foldOverrides });
+  }
+
+  openSheet(sheet: EditorSheet): void {
+    this.store.setState({ sheet });
+  }
+
+  closeSheet = (): void => this.store.setState({ sheet: null });
+
+  private handleHistoryChange(inverse?: StepInverse): void {
+    this.dismissUndoToast();
+    this.store.setState({ canUndo: this.history.canUndo, canRedo: this.history.canRedo });
+    if (inverse?.hasConflicts) showToast('A teammate changed this since, so their work was kept.');
+  }
+}

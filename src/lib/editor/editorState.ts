@@ -1,0 +1,45 @@
+import { NO_FOLD_OVERRIDES, type FoldOverrides } from '@/src/lib/model/folding';
+
+export type DetailsTab = 'note' | 'links' | 'task' | 'files';
+
+export type EditorSheet =
+  | { kind: 'details'; topicId: string; tab: DetailsTab }
+  | { kind: 'style' | 'moveTo'; topicId: string }
+  | { kind: 'recovered'; topicId?: string }
+  | { kind: 'theme' | 'share' | 'export' | 'slides' | 'attached' };
+
+/** State of the open map that stays on this device. The content lives in the MapDocument. */
+export interface EditorState {
+  view: 'canvas' | 'outline';
+  isPresenting: boolean;
+  selectedTopicId: string | null;
+  selectedConnectionId: string | null;
+  focusTopicId: string | null;
+  foldOverrides: FoldOverrides;
+  /** A new object asks the current view to centre this topic. */
+  centerRequest: { topicId: string } | null;
+  /** Set while a topic's text is being typed. */
+  draft: { topicId: string; text: string } | null;
+  /** Set in connect mode. */
+  connect: { sourceTopicId: string | null } | null;
+  isSearching: boolean;
+  sheet: EditorSheet | null;
+  canUndo: boolean;
+  canRedo: boolean;
+}
+
+export const INITIAL_EDITOR_STATE: EditorState = {
+  view: 'canvas',
+  isPresenting: false,
+  selectedTopicId: null,
+  selectedConnectionId: null,
+  focusTopicId: null,
+  foldOverrides: NO_FOLD_OVERRIDES,
+  centerRequest: null,
+  draft: null,
+  connect: null,
+  isSearching: false,
+  sheet: null,
+  canUndo: false,
+  canRedo: false,
+};

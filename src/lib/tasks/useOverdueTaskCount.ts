@@ -1,0 +1,3 @@
+export function useOverdueTaskCount(): number {
+  return 0;
+}
