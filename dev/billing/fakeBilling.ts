@@ -1,0 +1,3 @@
+export function createFakeBilling(..._parameters: unknown[]): undefined {
+  return undefined;
+}

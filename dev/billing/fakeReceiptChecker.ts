@@ -1,0 +1,3 @@
+export function createFakeReceiptChecker(..._parameters: unknown[]): undefined {
+  return undefined;
+}

@@ -1,0 +1,3 @@
+export function createFakeStoreFunctions(..._parameters: unknown[]): object {
+  return {};
+}

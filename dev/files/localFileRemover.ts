@@ -1,0 +1,3 @@
+export function createLocalFileRemover(..._parameters: unknown[]): undefined {
+  return undefined;
+}

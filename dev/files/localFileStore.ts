@@ -1,0 +1,3 @@
+export function createLocalFileStore(..._parameters: unknown[]): undefined {
+  return undefined;
+}

@@ -1,0 +1,2 @@
+export {};
+setInterval(() => undefined, 60_000);

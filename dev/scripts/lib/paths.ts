@@ -1,0 +1,6 @@
+import path from 'node:path';
+
+export const ROOT_DIRECTORY = path.resolve(__dirname, '../../..');
+export const BUILD_DIRECTORY = path.join(ROOT_DIRECTORY, '.build');
+/** Holds what `npm run dev` keeps between runs. */
+export const DEV_DATA_DIRECTORY = path.join(ROOT_DIRECTORY, '.emulator-data');
