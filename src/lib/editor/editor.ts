@@ -1,20 +1,26 @@
 import { createStore } from 'zustand/vanilla';
 
+import { LIMITS } from '@/constants/limits';
 import type { CommandResult } from '@/src/lib/model/commandResult';
 import { setTopicCollapsed } from '@/src/lib/model/commands/editTopic';
+import { getAdjacentSiblingId } from '@/src/lib/model/commands/stepTopic';
 import { isTopicFolded, toggleFoldOverride, unfoldAncestors } from '@/src/lib/model/folding';
 import type { MapDocument } from '@/src/lib/model/mapDocument';
-import { canEditContent } from '@/src/lib/model/mapInfo';
+import { canEditContent, DEFAULT_MAP_TITLE } from '@/src/lib/model/mapInfo';
+import { ROOT_TOPIC_ID } from '@/src/lib/model/records';
+import { truncateText } from '@/src/lib/model/text';
 import type { StepInverse } from '@/src/lib/model/undo/invertStep';
 import { UndoHistory } from '@/src/lib/model/undo/undoHistory';
 import { dismissToast, showToast, useToastStore, type Toast } from '@/src/lib/overlays/toasts';
 import type { MapSession } from '@/src/lib/sync/mapSessionTypes';
 
 import { INITIAL_EDITOR_STATE, type EditorSheet, type EditorState } from './editorState';
+import { TextEntry } from './textEntry';
 
 /** One open map: runs commands through undo and sync, and holds the view state. */
 export class Editor {
   readonly store = createStore<EditorState>(() => INITIAL_EDITOR_STATE);
+  readonly textEntry = new TextEntry(this);
   readonly mapId: string;
   readonly document: MapDocument;
   private readonly history: UndoHistory;
@@ -71,6 +77,13 @@ export class Editor {
     this.store.setState({ selectedTopicId: topicId, selectedConnectionId: null });
   }
 
+  /** Moves the selection off a topic that is about to be deleted. */
+  selectNeighbor(topicId: string): void {
+    this.selectTopic(
+      getAdjacentSiblingId(this.document, topicId, 'up') ?? this.document.getParentId(topicId),
+    );
+  }
+
   /** Selects a topic and makes it visible: unfolds its ancestors locally and leaves a focus that excludes it. */
   revealTopic(topicId: string): void {
     const { focusTopicId, foldOverrides } = this.state;
@@ -103,8 +116,28 @@ export class Editor {
     if (foldOverrides.delete(topicId)) this.store.setState({ foldOverrides });
   }
 
+  /** Shows only the branch of `topicId`. The root ends the focus. */
+  focusBranch(topicId: string): void {
+    const isRoot = topicId === ROOT_TOPIC_ID;
+    const previousFocusId = this.state.focusTopicId;
+    const foldOverrides = new Map(this.state.foldOverrides).set(topicId, false);
+    this.store.setState({ focusTopicId: isRoot ? null : topicId, foldOverrides });
+    this.goToTopic(isRoot && previousFocusId !== null ? previousFocusId : topicId);
+  }
+
+  /** Gives a map that still has the default title the text of its root. */
+  nameUntitledMap(): void {
+    const { map, role } = this.session.getStatus();
+    const rootText = this.document.getTopic(ROOT_TOPIC_ID)?.text ?? '';
+    const title = truncateText(rootText.replace(/\s+/g, ' ').trim(), LIMITS.titleLength).trim();
+    const isUntitled = map?.title === DEFAULT_MAP_TITLE;
+    if (role === 'owner' && isUntitled && title !== '' && title !== DEFAULT_MAP_TITLE)
+      this.session.updateMap({ title });
+  }
+
   openSheet(sheet: EditorSheet): void {
-    this.store.setState({ sheet });
+    this.textEntry.finishEntry();
+    this.store.setState({ sheet, isSearching: false, connect: null });
   }
 
   closeSheet = (): void => this.store.setState({ sheet: null });

@@ -11,6 +11,8 @@ export function truncateText(text: string, maxLength: number): string {
   return text.slice(0, length);
 }
 
+export const SEARCH_DEBOUNCE_MS = 150;
+
 /** Removes letter case and Latin diacritics, so that "cafe" matches "Café". */
 export function normalizeForSearch(text: string): string {
   return text

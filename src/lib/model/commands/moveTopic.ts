@@ -1,16 +1,10 @@
 import { LIMITS } from '@/constants/limits';
 
-import { acceptCommand, refuseCommand, type CommandRefusal, type CommandResult } from '../commandResult';
+import { acceptCommand, type CommandRefusal, type CommandResult } from '../commandResult';
 import type { MapDocument } from '../mapDocument';
 import { updateRecordPatch, type Patch } from '../patch';
 import { ROOT_TOPIC_ID, type RecordFields } from '../records';
-import {
-  allocateOrders,
-  getLighterSide,
-  getPlacementAfter,
-  getSideWeights,
-  type Placement,
-} from './placement';
+import { allocateOrders, getLighterSide, getSideWeights, type Placement } from './placement';
 import { REFUSALS } from './refusals';
 
 /** Costs O(depth), so a drag can call it on every frame. moveTopic also checks the depth limit. */
@@ -65,14 +59,6 @@ export function moveTopic(document: MapDocument, topicId: string, placement: Pla
     patches.push(updateRecordPatch('topics', parentId, { collapsed: false }));
   }
   return acceptCommand(patches);
-}
-
-export function outdentTopic(document: MapDocument, topicId: string): CommandResult {
-  const parentId = document.getParentId(topicId);
-  const placement = parentId === null ? null : getPlacementAfter(document, parentId);
-  return placement
-    ? moveTopic(document, topicId, placement)
-    : refuseCommand('This topic is already at the top level.');
 }
 
 function clampOffset(value: number): number {
