@@ -1,7 +1,17 @@
-import { LIMITS } from '@/constants/limits';
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { LIMITS, TRIAL_DAYS } from '@/constants/limits';
 
 export const PLANS = ['basic', 'trial', 'personal', 'pro'] as const;
 export type Plan = (typeof PLANS)[number];
+export type PaidPlan = 'personal' | 'pro';
+
+export const PLAN_NAMES: Record<Plan, string> = {
+  basic: 'Basic',
+  trial: 'Personal trial',
+  personal: 'Personal',
+  pro: 'Pro',
+};
 
 /** Fields of users/{uid}, with timestamps as epoch milliseconds. `periodEnd` mirrors the subscription's. */
 export interface PlanState {
@@ -10,10 +20,17 @@ export interface PlanState {
   periodEnd: number | null;
 }
 
+export const SUBSCRIPTION_STATUSES = ['active', 'cancelled', 'expired'] as const;
+/** A "cancelled" subscription runs to its `periodEnd` and does not renew. */
+export type SubscriptionStatus = (typeof SUBSCRIPTION_STATUSES)[number];
+
+export function isPaidPlan(plan: Plan): plan is PaidPlan {
+  return plan === 'personal' || plan === 'pro';
+}
+
 /** Derived from the end dates, so that a late scheduled job never extends a trial or a subscription. */
 export function getEffectivePlan(state: PlanState, now: number): Plan {
-  const isPaidPlan = state.plan === 'personal' || state.plan === 'pro';
-  if (isPaidPlan && state.periodEnd !== null && now < state.periodEnd) return state.plan;
+  if (isPaidPlan(state.plan) && state.periodEnd !== null && now < state.periodEnd) return state.plan;
   return state.trialEndsAt !== null && now < state.trialEndsAt ? 'trial' : 'basic';
 }
 
@@ -23,4 +40,14 @@ export function canCreateMap(plan: Plan, ownedMapCount: number): boolean {
 
 export function canExport(plan: Plan): boolean {
   return plan !== 'basic';
+}
+
+/** The trial is counted from sign-up, whenever it is started. */
+export function getTrialEnd(accountCreatedAt: number): number {
+  return accountCreatedAt + TRIAL_DAYS * millisecondsInDay;
+}
+
+/** Rounds up, and is 0 from `endsAt` on. */
+export function getDaysLeft(endsAt: number, now: number): number {
+  return Math.max(0, Math.ceil((endsAt - now) / millisecondsInDay));
 }
