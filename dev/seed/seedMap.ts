@@ -14,10 +14,13 @@ import { buildDocument } from '@/src/lib/model/commands/populateMap';
 import { createId } from '@/src/lib/model/ids';
 import type { Role } from '@/src/lib/model/mapInfo';
 import { ENTITIES, ROOT_TOPIC_ID } from '@/src/lib/model/records';
+import { createThumbnail } from '@/src/lib/model/thumbnail';
 
 const BATCH_SIZE = 500;
 
 export interface SeedMapOptions {
+  /** Defaults to a random id. */
+  mapId?: string;
   owner: Identity;
   /** The first topic is the root. */
   content: BranchData;
@@ -34,8 +37,7 @@ export interface SeededMap {
 }
 
 export async function seedMap(db: Firestore, options: SeedMapOptions): Promise<SeededMap> {
-  const { owner, content, editors = [], viewers = [] } = options;
-  const mapId = createId();
+  const { mapId = createId(), owner, content, editors = [], viewers = [] } = options;
   const mapRef = getMapRef(db, mapId);
   const document = buildDocument(content, createId);
 
@@ -74,6 +76,7 @@ export async function seedMap(db: Firestore, options: SeedMapOptions): Promise<S
     ...buildStoredMap(owner, title, Date.now()),
     roles,
     memberIds: Object.keys(roles),
+    thumbnail: createThumbnail(document),
     ...options.mapFields,
   });
   await batch.commit();
