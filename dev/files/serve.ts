@@ -1,2 +1,5 @@
-export {};
-setInterval(() => undefined, 60_000);
+import { LISTEN_HOST, PORTS } from '../addresses';
+import { connectAdmin } from '../adminClient';
+import { createFileServer } from './fileServer';
+
+createFileServer(connectAdmin(), Date).listen(PORTS.files, LISTEN_HOST);
