@@ -1,5 +1,9 @@
-import type { ServerContext } from '../shared/context';
+import { listMyTasksEndpoint } from '@/src/lib/model/api/tasks';
 
-export function createTaskFunctions(_context: ServerContext) {
-  return {};
+import { createCallable } from '../shared/callable';
+import type { ServerContext } from '../shared/context';
+import { listMyTasks } from './listMyTasks';
+
+export function createTaskFunctions(context: ServerContext) {
+  return { listMyTasks: createCallable(context, listMyTasksEndpoint, listMyTasks) };
 }
