@@ -85,9 +85,7 @@ service cloud.firestore {
         return request.resource.data.keys().hasAll(fields.concat(['mapId', 'deleted']));
       }
 
-      // ownerId lets the owner read a map in the Trash.
-      allow read: if request.auth != null
-        && (request.auth.uid in resource.data.memberIds || request.auth.uid == resource.data.ownerId);
+      allow read: if request.auth != null && request.auth.uid in resource.data.memberIds;
       allow update: if isOwner() && isValidMapUpdate(request.resource.data, getChangedFields());
 
       function isValidMapUpdate(data, changed) {
@@ -184,7 +182,7 @@ service cloud.firestore {
         }
 
         function isSafeLink(link) {
-          return link.size() <= 2048 && link.matches('(?i)(https?://|mailto:|tel:)[^[:cntrl:]]+');
+          return link.size() <= 2048 && link.matches('(?i)(https?://|mailto:|tel:)[^ [:cntrl:]]+');
         }
 
         // Every live attachment is in this list, so the list's size limits the files of a topic.
@@ -193,8 +191,13 @@ service cloud.firestore {
           let removedIds = storedIds.removeAll(ids);
           return ids is list
             && (ids.size() <= 20 || ids.size() < storedIds.size())
-            && ids.join('/').matches('([A-Za-z0-9_-]{1,128}(/|$))*')
+            && (ids.size() == 0 || areIds(ids))
             && (removedIds.size() == 0 || (removedIds.size() == 1 && !isLiveAttachment(removedIds[0])));
+        }
+
+        function areIds(values) {
+          let joined = values.join('/');
+          return joined.matches('([A-Za-z0-9_-]{1,128}(/|$))+') && joined.split('/') == values;
         }
 
         function isLiveAttachment(attachmentId) {
