@@ -1,0 +1,56 @@
+import { motion } from '@/constants/tokens';
+import { getFrameRect } from '@/src/lib/model/layout/geometry';
+
+import { getRevealingCamera } from './camera';
+import { getFitCamera, getSlideCamera, getTopicCamera } from './cameraTargets';
+import type { CameraState, Direction, MapCanvasHandle } from './canvasTypes';
+import { findNeighborId } from './neighbors';
+import type { SceneStore } from './sceneStore';
+
+/** Camera moves that the app starts, as opposed to the user's fingers. */
+export class CameraController implements MapCanvasHandle {
+  private animation: { target: CameraState; endTime: number } | undefined;
+
+  constructor(
+    private readonly store: SceneStore,
+    private readonly startAnimation: (target: CameraState) => void,
+  ) {}
+
+  fitToContent(): void {
+    this.animateTo(getFitCamera(this.store.layout, this.store.settings.viewport));
+  }
+
+  centerTopic(topicId: string, options?: { fitChildren?: boolean }): void {
+    const placed = this.store.layout.getPlacedTopic(topicId);
+    if (!placed) return;
+    const { viewport } = this.store.settings;
+    this.animateTo(
+      options?.fitChildren
+        ? getSlideCamera(placed, viewport)
+        : getTopicCamera(placed, this.getDestination().scale, viewport),
+    );
+  }
+
+  /** Moves the camera as little as possible to bring the topic inside the insets. */
+  revealTopic(topicId: string): void {
+    const placed = this.store.layout.getPlacedTopic(topicId);
+    if (!placed) return;
+    const destination = this.getDestination();
+    const target = getRevealingCamera(getFrameRect(placed), destination, this.store.settings.viewport);
+    if (target !== destination) this.animateTo(target);
+  }
+
+  getNeighborId(topicId: string, direction: Direction): string | null {
+    return findNeighborId(this.store.layout, topicId, direction);
+  }
+
+  /** Where the camera will be once the running animation, if any, has ended. */
+  private getDestination(): CameraState {
+    return this.animation && Date.now() < this.animation.endTime ? this.animation.target : this.store.camera;
+  }
+
+  private animateTo(target: CameraState): void {
+    this.animation = { target, endTime: Date.now() + motion.durationMs };
+    this.startAnimation(target);
+  }
+}

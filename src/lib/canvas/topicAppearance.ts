@@ -1,0 +1,80 @@
+import { CONTRAST_COLORS, type MapTheme } from '@/constants/mapThemes';
+import type { PlacedTopic } from '@/src/lib/model/layout/layoutNode';
+import { TOPIC_SHAPES, type TopicShape } from '@/src/lib/model/records';
+
+const MIN_TEXT_CONTRAST = 4.5;
+const RECTANGLE_CORNER_RADIUS = 3;
+
+export interface TopicColors {
+  fill: string;
+  border: string;
+  text: string;
+  muted: string;
+  danger: string;
+  warning: string;
+  success: string;
+}
+
+/** WCAG relative luminance of a "#RRGGBB" colour. */
+function getLuminance(color: string): number {
+  const getChannel = (offset: number): number => {
+    const value = parseInt(color.slice(offset, offset + 2), 16) / 255;
+    return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
+  };
+  return 0.2126 * getChannel(1) + 0.7152 * getChannel(3) + 0.0722 * getChannel(5);
+}
+
+export function getContrastRatio(first: string, second: string): number {
+  const ratio = (getLuminance(first) + 0.05) / (getLuminance(second) + 0.05);
+  return Math.max(ratio, 1 / ratio);
+}
+
+export function getContrastColors(fill: string): (typeof CONTRAST_COLORS)['onLight' | 'onDark'] {
+  const { onLight, onDark } = CONTRAST_COLORS;
+  return getContrastRatio(fill, onLight.text) > getContrastRatio(fill, onDark.text) ? onLight : onDark;
+}
+
+export function getBranchColor(theme: MapTheme, branchIndex: number): string {
+  return theme.branchColors[branchIndex % theme.branchColors.length] ?? theme.rootFill;
+}
+
+/** A null or unknown shape gives the theme's default. */
+export function getTopicShape(theme: MapTheme, { node, depth }: PlacedTopic): TopicShape {
+  return (
+    TOPIC_SHAPES.find((shape) => shape === node.topic.shape) ?? (depth > 1 ? theme.topicShape : 'rounded')
+  );
+}
+
+export function getCornerRadius(theme: MapTheme, placed: PlacedTopic): number {
+  const { metrics, fontScale } = placed.node.box;
+  return getTopicShape(theme, placed) === 'rounded'
+    ? metrics.cornerRadius * fontScale
+    : RECTANGLE_CORNER_RADIUS;
+}
+
+function getSurfaceColors(theme: MapTheme, placed: PlacedTopic): Pick<TopicColors, 'fill' | 'border'> {
+  const { fillColor } = placed.node.topic;
+  const lineColor = placed.depth === 0 ? theme.rootFill : getBranchColor(theme, placed.branchIndex);
+  if (getTopicShape(theme, placed) === 'line')
+    return { fill: fillColor ?? theme.background, border: lineColor };
+  if (placed.depth === 0) return { fill: fillColor ?? lineColor, border: fillColor ?? lineColor };
+  if (placed.depth === 1) return { fill: fillColor ?? theme.mainTopicFill ?? lineColor, border: lineColor };
+  return { fill: fillColor ?? theme.topicFill, border: theme.topicBorder };
+}
+
+/** Every content colour is readable on the fill, except a text colour that the user chose. */
+export function getTopicColors(theme: MapTheme, placed: PlacedTopic): TopicColors {
+  const { fill, border } = getSurfaceColors(theme, placed);
+  const contrastColors = getContrastColors(fill);
+  const ensureReadable = (color: string): string =>
+    getContrastRatio(fill, color) >= MIN_TEXT_CONTRAST ? color : contrastColors.text;
+  return {
+    fill,
+    border,
+    text: placed.node.topic.textColor ?? ensureReadable(theme.textColor),
+    muted: ensureReadable(theme.mutedColor),
+    danger: ensureReadable(contrastColors.danger),
+    warning: ensureReadable(contrastColors.warning),
+    success: ensureReadable(contrastColors.success),
+  };
+}
