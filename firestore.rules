@@ -41,7 +41,11 @@ service cloud.firestore {
         && isRequiredText(request.resource.data.displayName, 60);
 
       match /cursors/{queueId} {
-        allow read, create, update: if isUser(userId);
+        allow read: if isUser(userId);
+        allow create, update: if isUser(userId)
+          && getChangedFields().hasOnly(['sequence', 'updatedAt'])
+          && request.resource.data.sequence is int
+          && request.resource.data.updatedAt == request.time;
       }
     }
 

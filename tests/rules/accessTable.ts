@@ -1,6 +1,7 @@
 import {
   buildAttachment,
   buildConnection,
+  buildCursor,
   buildPresence,
   buildRecoveredText,
   buildTask,
@@ -40,8 +41,8 @@ export const ACCESS_TABLE = [
   {
     collection: 'users/owner/cursors',
     id: 'queue',
-    changes: { sequence: 2 },
-    buildNew: () => ['new', { sequence: 1 }],
+    changes: buildCursor(2),
+    buildNew: () => ['new', buildCursor(1)],
     allowed: { get: OWNER, list: OWNER, create: OWNER, update: OWNER },
   },
   {

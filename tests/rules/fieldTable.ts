@@ -6,6 +6,7 @@ import { ATTACHMENT_STATUSES, getAttachmentPath } from '@/src/lib/model/records'
 import {
   buildAttachment,
   buildConnection,
+  buildCursor,
   buildPresence,
   buildRecoveredText,
   buildTask,
@@ -150,6 +151,16 @@ export const FIELD_TABLE = [
       periodEnd: refuseValues(FUTURE),
       createdAt: refuseValues(FUTURE),
       deleteAt: refuseValues(FUTURE),
+    },
+  },
+  {
+    actor: 'owner',
+    path: 'users/owner/cursors/queue',
+    baseFields: buildCursor(2),
+    fields: {
+      sequence: { valid: [0, 7], invalid: [1.5, '1'] },
+      updatedAt: refuseValues(FUTURE),
+      unknownField: refuseValues('x'),
     },
   },
   {

@@ -1,5 +1,35 @@
-import type { ServerContext } from '../shared/context';
+import {
+  acceptInvitationEndpoint,
+  cancelInvitationEndpoint,
+  changeRoleEndpoint,
+  getPublicMapEndpoint,
+  inviteMemberEndpoint,
+  publishMapEndpoint,
+  removeMemberEndpoint,
+  resendInvitationEndpoint,
+  unpublishMapEndpoint,
+} from '@/src/lib/model/api/sharing';
 
-export function createSharingFunctions(_context: ServerContext) {
-  return {};
+import { createCallable, createPublicCallable } from '../shared/callable';
+import type { ServerContext } from '../shared/context';
+import { acceptInvitation } from './claimInvitations';
+import { getPublicMap } from './getPublicMap';
+import { cancelInvitation, inviteMember, resendInvitation } from './manageInvitations';
+import { changeRole, removeMember } from './manageMembers';
+import { publishMap, unpublishMap } from './publicLinks';
+
+export function createSharingFunctions(context: ServerContext) {
+  return {
+    inviteMember: createCallable(context, inviteMemberEndpoint, inviteMember),
+    resendInvitation: createCallable(context, resendInvitationEndpoint, resendInvitation),
+    cancelInvitation: createCallable(context, cancelInvitationEndpoint, cancelInvitation),
+    acceptInvitation: createCallable(context, acceptInvitationEndpoint, acceptInvitation),
+    changeRole: createCallable(context, changeRoleEndpoint, changeRole),
+    removeMember: createCallable(context, removeMemberEndpoint, removeMember),
+    publishMap: createCallable(context, publishMapEndpoint, publishMap),
+    unpublishMap: createCallable(context, unpublishMapEndpoint, unpublishMap),
+    getPublicMap: createPublicCallable(getPublicMapEndpoint, (input) => getPublicMap(context, input), {
+      memory: '1GiB',
+    }),
+  };
 }

@@ -45,6 +45,8 @@ export const buildPresence = (userId, fields = {}) => ({
   ...fields,
 });
 
+export const buildCursor = (sequence) => ({ sequence, updatedAt: serverTimestamp() });
+
 const buildMember = (userId, role, status = 'active') => ({ userId, role, status });
 
 /** Values that this app could not write, as another client may have stored them. */
@@ -54,7 +56,7 @@ export const FOREIGN_LINKS = createList(LIMITS.linksPerTopic + 2, 'ftp://example
 /** The database before every test, by path. */
 export const SEED_DOCUMENTS = {
   'users/owner': { email: 'owner@example.com', displayName: 'Sam', plan: 'basic', trialEndsAt: null },
-  'users/owner/cursors/queue': { sequence: 1 },
+  'users/owner/cursors/queue': buildCursor(1),
   'subscriptions/owner': { plan: 'personal', status: 'expired' },
 
   [MAP]: {

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+
+import { ROLES, type Member, type Role } from '../mapInfo';
+
+export const ROLE_LABELS: Record<Role, string> = { owner: 'Owner', editor: 'Editor', viewer: 'Viewer' };
+
+/** A new account joins before it has a name, and goes by its address until then. */
+export const memberSchema = z
+  .object({
+    userId: z.string(),
+    inviteEmail: z.string().catch(''),
+    displayName: z.string().catch(''),
+    role: z.enum(ROLES),
+    status: z.literal('active'),
+  })
+  .transform((member): Member => ({ ...member, displayName: member.displayName || member.inviteEmail }));
+
+/** The owner first, then by name. */
+export function compareMembers(first: Member, second: Member): number {
+  return (
+    Number(second.role === 'owner') - Number(first.role === 'owner') ||
+    first.displayName.localeCompare(second.displayName)
+  );
+}
