@@ -1,0 +1,1 @@
+export { PublicMapScreen as default } from '@/src/components/share/PublicMapScreen';
