@@ -57,7 +57,7 @@ function DraggedTopic({
   viewport,
   theme,
 }: DragOverlayProps & { drag: DragState }): ReactElement {
-  const { placed, grabOffset, scale, hasMoved, landingPoint } = drag;
+  const { placed, pickUpPoint, grabOffset, scale, hasMoved, landingPoint } = drag;
   const { movePress, finishLanding } = touchController;
   const landingProgress = useSharedValue(0);
   const renderScale = getRenderScale(scale);
@@ -69,7 +69,7 @@ function DraggedTopic({
 
   useFrameCallback(({ timeSincePreviousFrame }) => {
     if (!hasMoved || landingPoint) return;
-    const velocity = getEdgeScrollVelocity(pointer.get(), viewport);
+    const velocity = getEdgeScrollVelocity(pointer.get(), pickUpPoint, viewport);
     const state = readCamera(camera);
     const step = Math.min(timeSincePreviousFrame ?? 0, MAX_FRAME_MS) / 1000 / state.scale;
     writeCamera(camera, {

@@ -3,12 +3,10 @@ import { View } from 'react-native';
 
 import { getMapTheme } from '@/constants/mapThemes';
 import { buildScene, getRenderScale } from '@/src/lib/canvas/scene';
-import { createStaticLayout, type SceneRegion } from '@/src/lib/canvas/staticLayout';
-import { isKnownIcon } from '@/src/lib/canvas/topicIcons';
-import type { FoldOverrides } from '@/src/lib/model/folding';
+import { MAX_MOUNTED_TOPIC_COUNT } from '@/src/lib/canvas/staticLayout';
 import { getConnectionCurves } from '@/src/lib/model/layout/connectionCurve';
-import type { MapDocument } from '@/src/lib/model/mapDocument';
-import { useToday } from '@/src/lib/tasks/useToday';
+import { getRectFrame, type Rect } from '@/src/lib/model/layout/geometry';
+import type { MapLayout } from '@/src/lib/model/layout/mapLayout';
 
 import { canvasStyles } from './canvasStyles';
 import { LeftToRightView } from './LeftToRightView';
@@ -16,42 +14,31 @@ import { StaticSceneContext } from './staticSceneContext';
 import { TopicLayer } from './TopicLayer';
 import { VectorLayer } from './VectorLayer';
 
-/** One capture cannot show the text of more topics than this, so they are drawn as boxes. */
-const MAX_MOUNTED_TOPIC_COUNT = 1_200;
-
 interface StaticMapSceneProps {
-  document: MapDocument;
+  /** From createStaticLayout. */
+  layout: MapLayout;
   themeId: string;
-  /** getSceneBounds gives the region of the whole map. */
-  region: SceneRegion;
+  /** In map units. getSceneBounds gives the region of the whole layout. */
+  region: Rect;
   /** Points per map unit. The view's size is the region's times this. */
   scale: number;
-  focusTopicId?: string | null;
-  foldOverrides?: FoldOverrides;
 }
 
 /** A region of a map without gestures or rings, complete in its first commit, for capture as an image. */
-export function StaticMapScene({
-  document,
-  themeId,
-  region: { x, y, width, height },
-  scale,
-  focusTopicId,
-  foldOverrides,
-}: StaticMapSceneProps): ReactElement {
-  const today = useToday();
+export function StaticMapScene({ layout, themeId, region, scale }: StaticMapSceneProps): ReactElement {
   const scene = useMemo(() => {
-    const layout = createStaticLayout(document, { today, isKnownIcon, focusTopicId, foldOverrides });
+    const curves = getConnectionCurves(layout);
     const fullScene = buildScene(layout, {
-      region: { left: x, top: y, right: x + width, bottom: y + height },
+      region,
       scale,
       theme: getMapTheme(themeId),
       spotlightTopicId: null,
-      curves: getConnectionCurves(layout),
+      curves,
     });
     if (fullScene.topics.length <= MAX_MOUNTED_TOPIC_COUNT) return fullScene;
     return { ...fullScene, topics: [], deferredTopics: fullScene.topics };
-  }, [document, today, focusTopicId, foldOverrides, themeId, x, y, width, height, scale]);
+  }, [layout, themeId, region, scale]);
+  const { width, height } = getRectFrame(region);
 
   return (
     <StaticSceneContext value>
@@ -59,7 +46,12 @@ export function StaticMapScene({
         style={{ width: width * scale, height: height * scale, backgroundColor: scene.theme.background }}
       >
         <VectorLayer scene={scene} hasGrid={false} />
-        <View style={[canvasStyles.origin, { left: -x * scale, top: -y * scale, transform: [{ scale }] }]}>
+        <View
+          style={[
+            canvasStyles.origin,
+            { left: -region.left * scale, top: -region.top * scale, transform: [{ scale }] },
+          ]}
+        >
           <TopicLayer scene={scene} renderScale={getRenderScale(scale)} />
         </View>
       </LeftToRightView>

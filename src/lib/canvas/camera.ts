@@ -50,20 +50,28 @@ export function zoomCamera(camera: CameraState, factor: number, focus: Point, vi
   };
 }
 
-function getAxisScrollVelocity(position: number, start: number, end: number): number {
+function getAxisScrollVelocity(position: number, pickUpPosition: number, start: number, end: number): number {
   'worklet';
-  const startDepth = Math.max(0, start + EDGE_SCROLL.zoneSize - position);
-  const endDepth = Math.max(0, position - end + EDGE_SCROLL.zoneSize);
+  const startDepth = Math.max(0, Math.min(start + EDGE_SCROLL.zoneSize, pickUpPosition) - position);
+  const endDepth = Math.max(0, position - Math.max(end - EDGE_SCROLL.zoneSize, pickUpPosition));
   const ratio = Math.max(-1, Math.min(1, (endDepth - startDepth) / EDGE_SCROLL.zoneSize));
   return ratio * Math.abs(ratio) * EDGE_SCROLL.maxPointsPerSecond;
 }
 
-/** Screen points per second by which a drag at `pointer` scrolls the canvas. */
-export function getEdgeScrollVelocity(pointer: Point, viewport: Viewport): Point {
+/**
+ * Screen points per second by which a drag at `pointer` scrolls the canvas.
+ * For a topic picked up near an edge, that edge's zone starts at `pickUpPoint`, so dragging inwards never scrolls.
+ */
+export function getEdgeScrollVelocity(pointer: Point, pickUpPoint: Point, viewport: Viewport): Point {
   'worklet';
   return {
-    x: getAxisScrollVelocity(pointer.x, 0, viewport.width),
-    y: getAxisScrollVelocity(pointer.y, viewport.insetTop, viewport.height - viewport.insetBottom),
+    x: getAxisScrollVelocity(pointer.x, pickUpPoint.x, 0, viewport.width),
+    y: getAxisScrollVelocity(
+      pointer.y,
+      pickUpPoint.y,
+      viewport.insetTop,
+      viewport.height - viewport.insetBottom,
+    ),
   };
 }
 

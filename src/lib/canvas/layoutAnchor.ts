@@ -1,4 +1,4 @@
-import type { PlacedTopic } from '@/src/lib/model/layout/layoutNode';
+import { getSideSign, hasManualPosition, type PlacedTopic } from '@/src/lib/model/layout/layoutNode';
 import type { MapLayout } from '@/src/lib/model/layout/mapLayout';
 
 const PLACEMENT_FIELDS = ['parentId', 'order', 'side', 'x', 'y'] as const;
@@ -11,6 +11,11 @@ function wasMovedByEdit(previous: PlacedTopic, current: PlacedTopic): boolean {
   );
 }
 
+/** The x that does not depend on the topic's own width: under automatic layout, the edge facing its parent. */
+function getFixedX({ x, width, parent, node }: PlacedTopic): number {
+  return parent && !hasManualPosition(node.topic) ? x - (getSideSign(node.side) * width) / 2 : x;
+}
+
 /**
  * Shifts the layout's origin so that the first usable candidate, placed before the layout changed, stays put.
  * Moving the map instead of the camera takes effect in the same commit and cannot disturb a gesture.
@@ -20,7 +25,7 @@ export function anchorLayout(layout: MapLayout, candidates: readonly PlacedTopic
     const current = layout.getPlacedTopic(previous.id);
     if (!current || wasMovedByEdit(previous, current)) continue;
     layout.origin = {
-      x: layout.origin.x + (previous.x - current.x),
+      x: layout.origin.x + (getFixedX(previous) - getFixedX(current)),
       y: layout.origin.y + (previous.y - current.y),
     };
     return;

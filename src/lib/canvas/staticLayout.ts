@@ -1,18 +1,13 @@
 import { NO_FOLD_OVERRIDES } from '@/src/lib/model/folding';
 import { getContentBounds } from '@/src/lib/model/layout/contentBounds';
-import { inflateRect } from '@/src/lib/model/layout/geometry';
+import { inflateRect, type Rect } from '@/src/lib/model/layout/geometry';
 import { MapLayout, type LayoutOptions } from '@/src/lib/model/layout/mapLayout';
 import type { MapDocument } from '@/src/lib/model/mapDocument';
 
 const SCENE_PADDING = 40;
 
-/** In map units. (x, y) is the top left corner. */
-export interface SceneRegion {
-  x: number;
-  y: number;
-  width: number;
-  height: number;
-}
+/** One capture cannot show the text of more topics than this, so they are drawn as boxes. */
+export const MAX_MOUNTED_TOPIC_COUNT = 1_200;
 
 export type StaticLayoutOptions = Pick<LayoutOptions, 'today' | 'isKnownIcon'> &
   Partial<Pick<LayoutOptions, 'focusTopicId' | 'foldOverrides'>>;
@@ -32,11 +27,7 @@ export function createStaticLayout(
   });
 }
 
-/** The region in which StaticMapScene shows the whole map, or the whole focused branch, with a margin. */
-export function getSceneBounds(document: MapDocument, options: StaticLayoutOptions): SceneRegion {
-  const { left, top, right, bottom } = inflateRect(
-    getContentBounds(createStaticLayout(document, options)),
-    SCENE_PADDING,
-  );
-  return { x: left, y: top, width: right - left, height: bottom - top };
+/** The region that shows all of `layout` with a margin, in map units. */
+export function getSceneBounds(layout: MapLayout): Rect {
+  return inflateRect(getContentBounds(layout), SCENE_PADDING);
 }

@@ -15,6 +15,7 @@ const DRAG_THRESHOLD = 8;
 
 export interface DragState {
   placed: PlacedTopic;
+  pickUpPoint: Point;
   /** From the finger to the topic's centre, in screen points. */
   grabOffset: Point;
   scale: number;
@@ -78,6 +79,7 @@ export class TouchController {
     this.effects.setDragging(true);
     this.setDrag({
       placed,
+      pickUpPoint: pointer,
       grabOffset,
       scale: camera.scale,
       hasMoved: false,
