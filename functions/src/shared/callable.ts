@@ -10,11 +10,12 @@ import type { z } from 'zod';
 import type { Endpoint } from '@/src/lib/model/api/endpoint';
 
 import type { ServerContext } from './context';
-import { getUserRef, type UserDocument } from './users';
+import { computeKeyedHash } from './keyedHash';
+import { getUserRef, isDeletionDue, type Account } from './users';
 
-export interface Caller {
-  userId: string;
-  user: UserDocument;
+const IPV6_PREFIX_GROUP_COUNT = 4;
+
+export interface Caller extends Account {
   /** When this session signed in, in epoch milliseconds. */
   signedInAt: number;
 }
@@ -35,15 +36,30 @@ async function requireCaller(context: ServerContext, { auth }: CallableRequest<u
   // Only this app's sign-in functions issue custom tokens and create the user document.
   if (auth?.token.firebase.sign_in_provider === 'custom') {
     const user = (await getUserRef(context.db, auth.uid).get()).data();
-    if (user) return { userId: auth.uid, user, signedInAt: auth.token.auth_time * 1000 };
+    const signedInAt = auth.token.auth_time * 1000;
+    const isRevoked = signedInAt < (user?.sessionsRevokedAt?.toMillis() ?? 0);
+    if (user && !isRevoked && !isDeletionDue(user, context.clock.now())) {
+      return { userId: auth.uid, user, signedInAt };
+    }
   }
-  throw new HttpsError('unauthenticated', 'The caller has no Offshoot account');
+  throw new HttpsError('unauthenticated', 'The caller has no valid Offshoot session');
+}
+
+/** The rate-limit subject of a caller without an account: a hash of the IPv4 address or IPv6 /64 prefix. */
+export function getCallerNetworkId(
+  { settings }: ServerContext,
+  { rawRequest }: CallableRequest<unknown>,
+): string {
+  // Google's front end appends the peer's address. Earlier entries, and so rawRequest.ip, can be forged.
+  const forwardedFor = String(rawRequest.headers['x-forwarded-for'] ?? rawRequest.ip);
+  const address = forwardedFor.slice(forwardedFor.lastIndexOf(',') + 1).trim();
+  return computeKeyedHash(settings, address.split(':').slice(0, IPV6_PREFIX_GROUP_COUNT));
 }
 
 /** A callable that needs no account: sign-in and the public map read. */
 export function createPublicCallable<Request extends z.ZodType, Response extends z.ZodType>(
   endpoint: Endpoint<Request, Response>,
-  handle: (input: z.output<Request>, request: CallableRequest<unknown>) => Promise<z.input<Response>>,
+  handle: (input: z.output<Request>, request: CallableRequest<unknown>) => Promise<z.input<Response> | void>,
   options: CallableOptions = {},
 ): Callable {
   return onCall(options, async (request) => handle(parseRequest(endpoint, request.data), request));

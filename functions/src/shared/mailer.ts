@@ -2,6 +2,9 @@ import { createTransport } from 'nodemailer';
 
 import type { Settings } from './settings';
 
+/** nodemailer's defaults are minutes, and the app stops waiting for a reply after 15 s. */
+const SMTP_TIMEOUTS_MS = { connectionTimeout: 5_000, greetingTimeout: 10_000, socketTimeout: 10_000 };
+
 export interface MailMessage {
   to: string;
   subject: string;
@@ -18,7 +21,8 @@ export interface Mailer {
 export function createSmtpMailer(settings: Settings): Mailer {
   return {
     async send(message) {
-      await createTransport(settings.smtpUrl).sendMail({ ...message, from: settings.mailFrom });
+      const transport = createTransport({ url: settings.smtpUrl, ...SMTP_TIMEOUTS_MS });
+      await transport.sendMail({ ...message, from: settings.mailFrom });
     },
   };
 }

@@ -7,8 +7,14 @@ export interface Settings {
   /** Origin of the hosted web app, without a trailing slash. Links in mail point to it. */
   readonly webUrl: string;
   readonly passkeyRpId: string;
+  /** The web origin, which iOS also reports, and one android:apk-key-hash origin per signing key. */
   readonly passkeyOrigins: string[];
+  /** How many sign-ins one network address may start in an hour. */
+  readonly signInRequestsPerHour: number;
 }
+
+const MIN_SECRET_LENGTH = 32;
+const DEFAULT_SIGN_IN_REQUESTS_PER_HOUR = 60;
 
 /** Settings that are stored in Secret Manager, not in the environment file. */
 export const SECRET_NAMES = ['SIGN_IN_CODE_SECRET', 'SMTP_URL'];
@@ -22,7 +28,9 @@ export function readSettings(environment: Record<string, string | undefined>): S
   };
   return {
     get codeSecret() {
-      return requireSetting('SIGN_IN_CODE_SECRET');
+      const secret = requireSetting('SIGN_IN_CODE_SECRET');
+      if (secret.length >= MIN_SECRET_LENGTH) return secret;
+      throw new Error(`SIGN_IN_CODE_SECRET must have at least ${MIN_SECRET_LENGTH} characters`);
     },
     get smtpUrl() {
       return requireSetting('SMTP_URL');
@@ -41,6 +49,11 @@ export function readSettings(environment: Record<string, string | undefined>): S
     },
     get passkeyOrigins() {
       return requireSetting('PASSKEY_ORIGINS').split(/\s*,\s*/);
+    },
+    get signInRequestsPerHour() {
+      const count = Number(environment.SIGN_IN_REQUESTS_PER_HOUR || DEFAULT_SIGN_IN_REQUESTS_PER_HOUR);
+      if (Number.isInteger(count) && count > 0) return count;
+      throw new Error('SIGN_IN_REQUESTS_PER_HOUR must be a positive integer');
     },
   };
 }

@@ -1,0 +1,72 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import type { PersistedClient, PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+import { z } from 'zod';
+
+import { subscribeToForeground } from '@/src/lib/device/appState';
+import { getIsOnline, subscribeToNetwork } from '@/src/lib/device/network';
+import { getAccountKeyPrefix } from '@/src/lib/model/storageKeys';
+
+/** Increase it when the data of a persisted query changes shape. A cache of another version is discarded. */
+const CACHE_FORMAT_VERSION = '1';
+const PERSIST_THROTTLE_MS = 200;
+
+const persistedClientSchema = z.object({
+  timestamp: z.number(),
+  buster: z.string(),
+  clientState: z.object({
+    mutations: z.array(z.never()),
+    queries: z.array(
+      z.looseObject({
+        queryKey: z.array(z.unknown()),
+        queryHash: z.string(),
+        dehydratedAt: z.number(),
+        state: z.unknown(),
+      }),
+    ),
+  }),
+});
+
+export type AccountQueryCache = Pick<PersistQueryClientProviderProps, 'client' | 'persistOptions'>;
+
+/** React Query's default signals are browser events, which a phone does not have. */
+export function connectQueryManagers(): void {
+  focusManager.setEventListener(subscribeToForeground);
+  onlineManager.setEventListener((setOnline) => {
+    setOnline(getIsOnline());
+    return subscribeToNetwork(setOnline);
+  });
+}
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // Garbage collection would also drop a query from storage.
+      queries: { gcTime: Infinity },
+      // By default a mutation waits while offline, and its button would show a spinner indefinitely.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+/** Queries with `meta: { persist: true }` are stored under the account's key prefix. */
+export function createAccountQueryCache(userId: string): AccountQueryCache {
+  return {
+    client: createQueryClient(),
+    persistOptions: {
+      persister: createAsyncStoragePersister({
+        storage: AsyncStorage,
+        key: `${getAccountKeyPrefix(userId)}queries`,
+        throttleTime: PERSIST_THROTTLE_MS,
+        deserialize: (text) => persistedClientSchema.parse(JSON.parse(text)) as PersistedClient,
+      }),
+      buster: CACHE_FORMAT_VERSION,
+      maxAge: Infinity,
+      dehydrateOptions: {
+        shouldDehydrateQuery: ({ meta, state }) => meta?.persist === true && state.data !== undefined,
+        shouldDehydrateMutation: () => false,
+      },
+    },
+  };
+}
