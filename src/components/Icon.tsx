@@ -5,6 +5,8 @@ import { TONE_COLORS, type Tone } from './AppText';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
+export const ICON_NAMES = Object.keys(Ionicons.glyphMap) as IconName[];
+
 interface IconProps {
   name: IconName;
   size?: number;

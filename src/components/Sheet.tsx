@@ -17,6 +17,7 @@ import { registerOpenSheet } from '@/src/lib/overlays/sheets';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+export const PREVIEW_SHEET_HEIGHT_FRACTION = 0.55;
 const FULL_SNAP_POINTS = ['100%'];
 /** In shorter windows the sheet also covers the screen's header. */
 const MIN_HEIGHT_WITH_HEADER = 640;
@@ -81,7 +82,7 @@ interface SheetProps {
   onClose: () => void;
   /** "content" fits, pads and scrolls `children`. "full" gives them a fixed, unpadded box. */
   size?: 'content' | 'full';
-  /** Caps a "content" sheet at half the window and keeps the screen behind it visible, for live previews. */
+  /** Caps a "content" sheet at about half the window and keeps the screen behind it visible, for live previews. */
   showsPreview?: boolean;
   children: ReactNode;
 }
@@ -121,7 +122,9 @@ export function Sheet({
           accessibilityLabel={null}
           snapPoints={isFullSize ? FULL_SNAP_POINTS : undefined}
           enableDynamicSizing={!isFullSize}
-          maxDynamicContentSize={showsPreview && hasRoomForHeader ? window.height / 2 : undefined}
+          maxDynamicContentSize={
+            showsPreview && hasRoomForHeader ? window.height * PREVIEW_SHEET_HEIGHT_FRACTION : undefined
+          }
           enablePanDownToClose
           enableContentPanningGesture={false}
           topInset={topInset}

@@ -48,9 +48,9 @@ export function ActionMenu({
                 {options.title}
               </AppText>
             ) : null}
-            {items.map((item) => (
+            {items.map((item, index) => (
               <ListRow
-                key={item.label}
+                key={index}
                 title={item.label}
                 caption={item.caption}
                 icon={item.icon}

@@ -23,6 +23,7 @@ export function PromptDialog({ options, onClose }: PromptDialogProps): ReactElem
     <DialogFrame
       title={options.title}
       confirmLabel={options.confirmLabel}
+      cancelLabel={options.cancelLabel}
       onConfirm={submitForm}
       onCancel={() => onClose(null)}
     >

@@ -11,8 +11,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { colors } from '@/constants/tokens';
+import { useIsImageViewerOpen } from '@/src/lib/files/imageViewer';
 import { useIsDialogOpen } from '@/src/lib/overlays/dialogs';
 
+import { ImageViewerHost } from '../files/ImageViewerHost';
 import { DialogHost } from '../overlays/DialogHost';
 import { ToastHost } from '../overlays/ToastHost';
 
@@ -23,15 +25,17 @@ const NAVIGATION_THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, backgrou
 export function AppShell({ children }: { children: ReactNode }): ReactElement {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const isDialogOpen = useIsDialogOpen();
+  const isImageViewerOpen = useIsImageViewerOpen();
   return (
     <GestureHandlerRootView style={styles.root}>
       <KeyboardProvider>
         <StatusBar style="light" />
-        <View aria-hidden={isDialogOpen} style={styles.root}>
+        <View aria-hidden={isDialogOpen || isImageViewerOpen} style={styles.root}>
           <ThemeProvider value={NAVIGATION_THEME}>
             {areFontsLoaded || fontError ? children : null}
           </ThemeProvider>
         </View>
+        <ImageViewerHost />
         <DialogHost />
         <ToastHost />
       </KeyboardProvider>

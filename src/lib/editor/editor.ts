@@ -1,6 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
 import { LIMITS } from '@/constants/limits';
+import type { CameraState } from '@/src/lib/canvas/canvasTypes';
+import type { StoredValue } from '@/src/lib/device/storedValue';
 import type { CommandResult } from '@/src/lib/model/commandResult';
 import { setTopicCollapsed } from '@/src/lib/model/commands/editTopic';
 import { getAdjacentSiblingId } from '@/src/lib/model/commands/stepTopic';
@@ -15,6 +17,7 @@ import { dismissToast, showToast, useToastStore, type Toast } from '@/src/lib/ov
 import type { MapSession } from '@/src/lib/sync/mapSessionTypes';
 
 import { INITIAL_EDITOR_STATE, type EditorSheet, type EditorState } from './editorState';
+import type { SavedView } from './savedView';
 import { TextEntry } from './textEntry';
 
 /** One open map: runs commands through undo and sync, and holds the view state. */
@@ -23,12 +26,15 @@ export class Editor {
   readonly textEntry = new TextEntry(this);
   readonly mapId: string;
   readonly document: MapDocument;
+  /** Where the camera last settled. Outside the store, because nothing re-renders when it moves. */
+  camera: CameraState | undefined;
   private readonly history: UndoHistory;
   private undoToast: Toast | null = null;
 
   constructor(
     readonly session: MapSession,
     readonly userId: string,
+    private readonly savedViewStorage: StoredValue<SavedView>,
   ) {
     this.mapId = session.mapId;
     this.document = session.document;
@@ -141,6 +147,19 @@ export class Editor {
   }
 
   closeSheet = (): void => this.store.setState({ sheet: null });
+
+  async restoreView(): Promise<void> {
+    const { camera, ...viewState } = (await this.savedViewStorage.read()) ?? {};
+    this.camera = camera;
+    this.store.setState(viewState);
+  }
+
+  saveView = (camera = this.camera): void => {
+    if (this.session.getStatus().phase !== 'ready') return;
+    this.camera = camera;
+    const { view, selectedTopicId, focusTopicId } = this.state;
+    void this.savedViewStorage.write({ camera, view, selectedTopicId, focusTopicId });
+  };
 
   private handleHistoryChange(inverse?: StepInverse): void {
     this.dismissUndoToast();

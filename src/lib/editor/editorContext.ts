@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { MapDocument } from '@/src/lib/model/mapDocument';
-import { canEditContent } from '@/src/lib/model/mapInfo';
+import { canEditContent, DEFAULT_THEME_ID } from '@/src/lib/model/mapInfo';
 import type { MapSessionStatus } from '@/src/lib/sync/mapSessionTypes';
 
 import type { Editor } from './editor';
@@ -36,4 +36,8 @@ export function useDocumentValue<Value>(select: (document: MapDocument) => Value
   const { document } = useEditor();
   const selectShallow = useShallow(select);
   return useSyncExternalStore(document.subscribe, () => selectShallow(document));
+}
+
+export function useThemeId(): string {
+  return useSessionStatus(({ map }) => map?.themeId ?? DEFAULT_THEME_ID);
 }

@@ -1,4 +1,5 @@
 import { NO_FOLD_OVERRIDES, type FoldOverrides } from '@/src/lib/model/folding';
+import { ROOT_TOPIC_ID } from '@/src/lib/model/records';
 
 export type DetailsTab = 'note' | 'links' | 'task' | 'files';
 
@@ -16,7 +17,7 @@ export interface EditorState {
   selectedConnectionId: string | null;
   focusTopicId: string | null;
   foldOverrides: FoldOverrides;
-  /** A new object asks the current view to centre this topic. */
+  /** Asks the current view to centre this topic. The view clears it. */
   centerRequest: { topicId: string } | null;
   /** Set while a topic's text is being typed. */
   draft: { topicId: string; text: string } | null;
@@ -31,7 +32,7 @@ export interface EditorState {
 export const INITIAL_EDITOR_STATE: EditorState = {
   view: 'canvas',
   isPresenting: false,
-  selectedTopicId: null,
+  selectedTopicId: ROOT_TOPIC_ID,
   selectedConnectionId: null,
   focusTopicId: null,
   foldOverrides: NO_FOLD_OVERRIDES,

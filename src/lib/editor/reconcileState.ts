@@ -23,6 +23,10 @@ function findStaleState(editor: Editor): Partial<EditorState> {
 }
 
 function reconcileState(editor: Editor): void {
+  const { phase, isComplete } = editor.session.getStatus();
+  if (phase === 'denied') editor.textEntry.finishEntry();
+  if (phase !== 'ready' || !isComplete) return;
+
   const { draft } = editor.state;
   const isDraftDeleted = draft !== null && !editor.document.getTopic(draft.topicId);
   if (isDraftDeleted || !editor.canEdit) editor.textEntry.finishEntry();

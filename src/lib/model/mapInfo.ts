@@ -1,5 +1,7 @@
+import { DEFAULT_MAP_THEME } from '@/constants/mapThemes';
+
 export const DEFAULT_MAP_TITLE = 'Untitled map';
-export const DEFAULT_THEME_ID = 'offshoot';
+export const DEFAULT_THEME_ID = DEFAULT_MAP_THEME.id;
 
 export const ROLES = ['owner', 'editor', 'viewer'] as const;
 export type Role = (typeof ROLES)[number];

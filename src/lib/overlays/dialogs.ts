@@ -19,6 +19,7 @@ export interface PromptOptions {
   label: string;
   initialValue: string;
   confirmLabel: string;
+  cancelLabel?: string;
   /** Validates and normalises the input. Its message is shown under the field. */
   schema: z.ZodType<string, string>;
   inputProps?: TextInputProps;

@@ -12,3 +12,9 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
 jest.mock('expo-key-event', () => ({ useKeyEventListener: jest.fn() }));
+jest.mock('expo-media-library', () => ({ Asset: { create: jest.fn() }, requestPermissionsAsync: jest.fn() }));
+jest.mock('@react-native-documents/viewer', () => ({
+  viewDocument: jest.fn(),
+  errorCodes: { UNABLE_TO_OPEN_FILE_TYPE: 'UNABLE_TO_OPEN_FILE_TYPE' },
+  isErrorWithCode: (error) => error instanceof Error && 'code' in error,
+}));

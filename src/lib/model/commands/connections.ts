@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import { LIMITS } from '@/constants/limits';
 
 import { acceptCommand, refuseCommand, type CommandResult } from '../commandResult';
@@ -7,6 +9,12 @@ import { getConnectionId } from '../records';
 import { REFUSALS } from './refusals';
 
 const CONNECTION_MISSING = refuseCommand('That connection has been deleted.');
+const LABEL_TOO_LONG = refuseCommand(`A label holds up to ${LIMITS.connectionLabelLength} characters.`);
+
+export const connectionLabelSchema = z
+  .string()
+  .trim()
+  .refine((label) => label.length <= LIMITS.connectionLabelLength, LABEL_TOO_LONG.message);
 
 export function addConnection(document: MapDocument, fromTopicId: string, toTopicId: string): CommandResult {
   if (fromTopicId === toTopicId) return refuseCommand('Pick a different topic to connect to.');
@@ -23,9 +31,7 @@ export function setConnectionLabel(
 ): CommandResult {
   const connection = document.getConnection(connectionId);
   if (!connection) return CONNECTION_MISSING;
-  if (label.length > LIMITS.connectionLabelLength) {
-    return refuseCommand(`A label holds up to ${LIMITS.connectionLabelLength} characters.`);
-  }
+  if (label.length > LIMITS.connectionLabelLength) return LABEL_TOO_LONG;
   return acceptCommand(
     connection.label === label ? [] : [updateRecordPatch('connections', connectionId, { label })],
   );

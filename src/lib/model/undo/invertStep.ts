@@ -28,6 +28,14 @@ function findConflictingFields(document: MapDocument, delta: RecordDelta, curren
   return hasPositionConflict ? [...conflicts, ...POSITION_FIELDS] : conflicts;
 }
 
+/** Tasks and connections have derived ids, so creating one again overwrites the deleted record's values. */
+function findOverwrittenFields(delta: RecordDelta, current: MapRecord): FieldValues {
+  if (delta.entity !== 'tasks' && delta.entity !== 'connections') return {};
+  return Object.fromEntries(
+    Object.entries(delta.result).filter(([field, value]) => getFieldValue(current, field) !== value),
+  );
+}
+
 function createFieldPatch(delta: RecordDelta, fields: FieldValues): Patch {
   const patch: Patch = { op: 'update', entity: delta.entity, id: delta.id, fields };
   for (const field of TEXT_FIELDS) {
@@ -74,6 +82,7 @@ export function invertStep(document: MapDocument, step: UndoStep): StepInverse {
       patches.push(createFieldPatch(delta, { deleted: true }));
       continue;
     }
+    if (fields.deleted === false) Object.assign(fields, findOverwrittenFields(delta, current));
     if (Object.keys(fields).length > 0) patches.push(createFieldPatch(delta, fields));
     const listPatches = invertListChanges(current as Topic, delta.listChanges);
     hasConflicts ||= listPatches.length < delta.listChanges.length;

@@ -1,0 +1,67 @@
+import { useMemo, useState, type ReactElement, type RefObject } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import type { DropAction, MapCanvasHandle, PeerSelection } from '@/src/lib/canvas/canvasTypes';
+import { useBranchClipboard } from '@/src/lib/editor/clipboard/useBranchClipboard';
+import { useCanEdit, useEditor, useEditorState, useThemeId } from '@/src/lib/editor/editorContext';
+import { handleTap } from '@/src/lib/editor/handleTap';
+import { showTopicMenu } from '@/src/lib/editor/topicMenu';
+import { useCenterRequest } from '@/src/lib/editor/useCenterRequest';
+import { useEditorKeys } from '@/src/lib/editor/useEditorKeys';
+import { moveTopic, positionTopic } from '@/src/lib/model/commands/moveTopic';
+
+import { MapCanvas } from '../canvas/MapCanvas';
+import { PREVIEW_SHEET_HEIGHT_FRACTION } from '../Sheet';
+import type { EditorInsets } from './editorMetrics';
+
+interface EditorCanvasProps {
+  canvasRef: RefObject<MapCanvasHandle | null>;
+  insets: EditorInsets;
+  peers: PeerSelection[];
+}
+
+/** Connects the canvas to the editor's state and commands. */
+export function EditorCanvas({ canvasRef, insets, peers }: EditorCanvasProps): ReactElement {
+  const editor = useEditor();
+  const state = useEditorState((editorState) => editorState);
+  const themeId = useThemeId();
+  const canEdit = useCanEdit();
+  const clipboard = useBranchClipboard();
+  const [initialCamera] = useState(editor.camera);
+  useCenterRequest((topicId) => canvasRef.current?.centerTopic(topicId));
+  useEditorKeys((topicId, direction) => canvasRef.current?.getNeighborId(topicId, direction));
+
+  const previewSheetHeight = useWindowDimensions().height * PREVIEW_SHEET_HEIGHT_FRACTION;
+  const bottom = state.sheet?.kind === 'style' ? previewSheetHeight : insets.bottom;
+  const canvasInsets = useMemo(() => ({ top: insets.top, bottom }), [insets.top, bottom]);
+
+  function handleDrop(topicId: string, action: DropAction): boolean {
+    editor.selectTopic(topicId);
+    const { document } = editor;
+    return editor.execute(
+      action.kind === 'move'
+        ? moveTopic(document, topicId, action.placement)
+        : positionTopic(document, topicId, action.offset),
+    );
+  }
+
+  return (
+    <MapCanvas
+      ref={canvasRef}
+      document={editor.document}
+      themeId={themeId}
+      insets={canvasInsets}
+      foldOverrides={state.foldOverrides}
+      focusTopicId={state.focusTopicId}
+      selectedTopicId={state.selectedTopicId}
+      selectedConnectionId={state.selectedConnectionId}
+      draft={state.draft}
+      peers={peers}
+      initialCamera={initialCamera}
+      onCameraSettle={editor.saveView}
+      onTap={(target, isRepeat) => handleTap(editor, target, isRepeat)}
+      onLongPress={state.connect ? undefined : (topicId) => showTopicMenu(editor, clipboard, topicId)}
+      onDrop={canEdit && !state.draft && !state.connect ? handleDrop : undefined}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import {
+  EditorContext,
+  useEditor,
+  useEditorState,
+  useSessionStatus,
+  useThemeId,
+} from '@/src/lib/editor/editorContext';
+import { useExitOnAccessLoss } from '@/src/lib/editor/useExitOnAccessLoss';
+import { useLaunchAction } from '@/src/lib/editor/useLaunchAction';
+import { useOpenEditor } from '@/src/lib/editor/useOpenEditor';
+import { documentIdSchema } from '@/src/lib/model/api/endpoint';
+import { usePresence } from '@/src/lib/sharing/usePresence';
+
+import { Presentation } from '../present/Presentation';
+import { EditorPlaceholder } from './EditorPlaceholder';
+import { EditorWorkspace } from './EditorWorkspace';
+
+function LoadedEditor(): ReactElement {
+  const editor = useEditor();
+  const themeId = useThemeId();
+  const isPresenting = useEditorState((state) => state.isPresenting);
+  const peers = usePresence();
+  useLaunchAction();
+  if (!isPresenting) return <EditorWorkspace peers={peers} />;
+  return (
+    <Presentation
+      document={editor.document}
+      themeId={themeId}
+      onExit={() => editor.store.setState({ isPresenting: false })}
+    />
+  );
+}
+
+function EditorContent(): ReactElement {
+  const phase = useSessionStatus((status) => status.phase);
+  const title = useSessionStatus((status) => status.map?.title);
+  useExitOnAccessLoss();
+  return phase === 'ready' ? <LoadedEditor /> : <EditorPlaceholder phase={phase} title={title} />;
+}
+
+function MapEditor({ mapId }: { mapId: string }): ReactElement {
+  const editor = useOpenEditor(mapId);
+  if (!editor) return <EditorPlaceholder phase="loading" />;
+  return (
+    <EditorContext value={editor}>
+      <EditorContent />
+    </EditorContext>
+  );
+}
+
+export function EditorScreen(): ReactElement {
+  const mapId = documentIdSchema.safeParse(useLocalSearchParams().id).data;
+  return mapId ? <MapEditor key={mapId} mapId={mapId} /> : <EditorPlaceholder phase="denied" />;
+}
