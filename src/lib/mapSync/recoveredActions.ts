@@ -1,0 +1,46 @@
+import * as Clipboard from 'expo-clipboard';
+
+import { createId } from '@/src/lib/model/ids';
+import type { MapInfo } from '@/src/lib/model/mapInfo';
+import { confirmAction } from '@/src/lib/overlays/dialogs';
+import { showToast } from '@/src/lib/overlays/toasts';
+import type { RecoveredEdit } from '@/src/lib/sync/recovered/recoveredStore';
+import { restoreEdit, type RestoreOutcome } from '@/src/lib/sync/recovered/restoreEdit';
+import type { SyncEngine } from '@/src/lib/sync/syncEngine';
+
+const RESTORE_MESSAGES: Record<RestoreOutcome, string> = {
+  restored: 'Changes restored',
+  'no-access': "You can't edit this map any more. Ask its owner for access, or copy your text.",
+  offline: 'Connect to the internet to restore these changes.',
+  obsolete: 'What you changed is no longer in the map.',
+};
+
+export async function restoreRecoveredEdit(engine: SyncEngine, edit: RecoveredEdit): Promise<void> {
+  const outcome = await restoreEdit(engine, edit, createId);
+  showToast(RESTORE_MESSAGES[outcome], { tone: outcome === 'restored' ? 'success' : 'error' });
+}
+
+export async function discardRecoveredEdit(engine: SyncEngine, edit: RecoveredEdit): Promise<void> {
+  const isConfirmed = await confirmAction({
+    title: 'Discard these changes?',
+    message: "They are only on this device, so you can't get them back.",
+    confirmLabel: 'Discard',
+    destructive: true,
+  });
+  if (isConfirmed) await engine.discardRecoveredEdit(edit.id);
+}
+
+export async function discardOverLimitMap(engine: SyncEngine, map: MapInfo): Promise<void> {
+  const isConfirmed = await confirmAction({
+    title: `Discard “${map.title}”?`,
+    message: "This map is only on this device, so you can't get it back.",
+    confirmLabel: 'Discard',
+    destructive: true,
+  });
+  if (isConfirmed) await engine.discardMap(map.id);
+}
+
+export async function copyRecoveredText(text: string): Promise<void> {
+  if (await Clipboard.setStringAsync(text)) showToast('Text copied', { tone: 'success' });
+  else showToast("Couldn't copy the text. Select it to copy it yourself.", { tone: 'error' });
+}

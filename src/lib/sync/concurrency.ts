@@ -1,0 +1,35 @@
+/** Runs asynchronous tasks one at a time, in the order they were added. */
+export class SerialExecutor {
+  private lastTask: Promise<unknown> = Promise.resolve();
+
+  run<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = this.lastTask.then(task, task);
+    this.lastTask = result;
+    return result;
+  }
+}
+
+export class ChangeEmitter {
+  private readonly listeners = new Set<() => void>();
+
+  subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  emit(): void {
+    [...this.listeners].forEach((listener) => listener());
+  }
+
+  /** Evaluates `condition` now and after every change. */
+  waitUntil(condition: () => boolean): Promise<void> {
+    if (condition()) return Promise.resolve();
+    return new Promise((resolve) => {
+      const unsubscribe = this.subscribe(() => {
+        if (!condition()) return;
+        unsubscribe();
+        resolve();
+      });
+    });
+  }
+}
