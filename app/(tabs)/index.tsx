@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/src/components/shell/NotFoundScreen';
+export { MyMapsScreen as default } from '@/src/components/maps/MyMapsScreen';

@@ -2,6 +2,8 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { LIMITS, TRIAL_DAYS } from '@/constants/limits';
 
+import { formatCount } from './text';
+
 export const PLANS = ['basic', 'trial', 'personal', 'pro'] as const;
 export type Plan = (typeof PLANS)[number];
 export type PaidPlan = 'personal' | 'pro';
@@ -50,4 +52,18 @@ export function getTrialEnd(accountCreatedAt: number): number {
 /** Rounds up, and is 0 from `endsAt` on. */
 export function getDaysLeft(endsAt: number, now: number): number {
   return Math.max(0, Math.ceil((endsAt - now) / millisecondsInDay));
+}
+
+/** Before the trial is started, the days that it would still run. */
+export function getTrialDaysLeft(
+  account: { createdAt: number; trialEndsAt: number | null },
+  now: number,
+): number {
+  return Math.min(TRIAL_DAYS, getDaysLeft(account.trialEndsAt ?? getTrialEnd(account.createdAt), now));
+}
+
+export function formatMapUsage(plan: Plan, ownedMapCount: number): string {
+  return plan === 'basic'
+    ? `${ownedMapCount} of ${LIMITS.basicMapCount} maps`
+    : `${formatCount(ownedMapCount, 'map')}, no limit`;
 }

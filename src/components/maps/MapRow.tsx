@@ -1,0 +1,74 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, spacing } from '@/constants/tokens';
+import type { MapInfo } from '@/src/lib/model/mapInfo';
+
+import { AppText } from '../AppText';
+import { Divider } from '../Card';
+import { IconButton } from '../IconButton';
+import { Touchable } from '../Touchable';
+import { MapThumbnail } from './MapThumbnail';
+
+/** The badge wraps below the texts when they would be narrower than this. */
+const MIN_TEXT_WIDTH = 150;
+
+interface MapRowProps {
+  map: MapInfo;
+  caption: string;
+  badge?: ReactNode;
+  onPress: () => void;
+  onMenu: () => void;
+}
+
+/** A row of My Maps or the Trash. */
+export function MapRow({ map, caption, badge, onPress, onMenu }: MapRowProps): ReactElement {
+  return (
+    <View testID="map-row" style={styles.row}>
+      <Touchable onPress={onPress} onLongPress={onMenu} style={styles.main}>
+        <MapThumbnail thumbnail={map.thumbnail} themeId={map.themeId} />
+        <View style={styles.details}>
+          <View style={styles.texts}>
+            <AppText variant="rowTitle" numberOfLines={2}>
+              {map.title}
+            </AppText>
+            <AppText variant="caption" tone="secondary" numberOfLines={2}>
+              {caption}
+            </AppText>
+          </View>
+          {badge}
+        </View>
+      </Touchable>
+      <IconButton
+        icon="ellipsis-vertical"
+        iconSize={18}
+        tone="tertiary"
+        label={`Actions for ${map.title}`}
+        onPress={onMenu}
+      />
+    </View>
+  );
+}
+
+export function MapRowSeparator(): ReactElement {
+  return (
+    <View style={styles.separator}>
+      <Divider />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs, backgroundColor: colors.page },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.gutter,
+    paddingVertical: 14,
+  },
+  details: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
+  separator: { paddingHorizontal: spacing.gutter },
+});

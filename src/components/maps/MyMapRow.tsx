@@ -1,0 +1,87 @@
+import { router } from 'expo-router';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { colors, spacing } from '@/constants/tokens';
+import { useUserId } from '@/src/lib/account/session';
+import type { MapActions } from '@/src/lib/maps/useMapActions';
+import type { ListedMap } from '@/src/lib/maps/useMaps';
+import { formatEditTime } from '@/src/lib/model/mapList';
+import { ROLE_LABELS } from '@/src/lib/model/sharing/members';
+import { showMenu } from '@/src/lib/overlays/dialogs';
+
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import { Icon } from '../Icon';
+import { MapRow } from './MapRow';
+
+interface MyMapRowProps {
+  map: ListedMap;
+  now: number;
+  actions: MapActions;
+}
+
+export function MyMapRow({ map, now, actions }: MyMapRowProps): ReactElement {
+  const role = map.roles[useUserId()] ?? 'viewer';
+  const isOwner = role === 'owner';
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  // The list recycles this component for other maps.
+  useEffect(() => swipeableRef.current?.reset(), [map.id]);
+
+  const removal = isOwner
+    ? ({ label: 'Delete', icon: 'trash-outline', onPress: () => actions.deleteMap(map) } as const)
+    : ({ label: 'Leave', icon: 'exit-outline', onPress: () => actions.leaveMap(map) } as const);
+  const editTime = formatEditTime(map.updatedAt, now);
+  const editCaption = isOwner ? `Edited ${editTime}` : `${map.ownerName} · ${editTime}`;
+
+  function showRowMenu(): void {
+    showMenu({
+      title: map.title,
+      items: [
+        isOwner && { label: 'Rename', icon: 'create-outline', onPress: () => actions.renameMap(map) },
+        { label: 'Duplicate', icon: 'duplicate-outline', onPress: () => actions.duplicateMap(map) },
+        { ...removal, destructive: true },
+      ],
+    });
+  }
+
+  async function handleSwipe(): Promise<void> {
+    await removal.onPress();
+    swipeableRef.current?.close();
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      overshootRight={false}
+      onSwipeableWillOpen={handleSwipe}
+      renderRightActions={() => (
+        <View aria-hidden style={styles.swipeAction}>
+          <Icon name={removal.icon} tone="onAccent" />
+          <AppText variant="label" tone="onAccent" allowFontScaling={false}>
+            {removal.label}
+          </AppText>
+        </View>
+      )}
+    >
+      <MapRow
+        map={map}
+        caption={map.isPending ? 'Waiting to sync' : editCaption}
+        badge={<Badge label={ROLE_LABELS[role]} variant={isOwner ? 'accent' : 'neutral'} />}
+        onPress={() => router.navigate(`/map/${map.id}`)}
+        onMenu={showRowMenu}
+      />
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  swipeAction: {
+    width: 96,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    backgroundColor: colors.danger,
+  },
+});

@@ -1,0 +1,98 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDebounce } from 'use-debounce';
+
+import { spacing } from '@/constants/tokens';
+import { useUserId } from '@/src/lib/account/session';
+import { useCreateMap } from '@/src/lib/maps/useCreateMap';
+import { useMapActions } from '@/src/lib/maps/useMapActions';
+import { useMaps } from '@/src/lib/maps/useMaps';
+import { useMapSortOrder } from '@/src/lib/maps/useMapSortOrder';
+import { searchMaps, sortMaps } from '@/src/lib/model/mapList';
+import { SEARCH_DEBOUNCE_MS } from '@/src/lib/model/text';
+import { useServerMinute } from '@/src/lib/plans/serverClock';
+
+import { Button } from '../Button';
+import { EmptyState } from '../EmptyState';
+import { Screen, useTabBarClearance } from '../Screen';
+import { SearchField } from '../SearchField';
+import { OfflineBanner } from '../sync/OfflineBanner';
+import { MapListControls } from './MapListControls';
+import { MapListPlaceholder } from './MapListPlaceholder';
+import { MapRowSeparator } from './MapRow';
+import { MyMapRow } from './MyMapRow';
+import { RecoveredNotice } from './RecoveredNotice';
+
+export function MyMapsScreen(): ReactElement {
+  const userId = useUserId();
+  const maps = useMaps();
+  const createMap = useCreateMap();
+  const actions = useMapActions();
+  const now = useServerMinute();
+  const paddingBottom = useTabBarClearance();
+  const [sortOrder, setSortOrder] = useMapSortOrder();
+  const [searchText, setSearchText] = useState('');
+  const [query] = useDebounce(searchText, SEARCH_DEBOUNCE_MS);
+  const sortedMaps = useMemo(() => sortMaps(maps, sortOrder), [maps, sortOrder]);
+  const shownMaps = useMemo(() => searchMaps(sortedMaps, query, userId), [sortedMaps, query, userId]);
+
+  const createEmptyMap = (): void => void createMap();
+  const isEmpty = maps.length === 0;
+  const notices = (
+    <>
+      <OfflineBanner />
+      <RecoveredNotice />
+    </>
+  );
+  return (
+    <Screen
+      kind="tab"
+      title="My Maps"
+      scrollable={isEmpty}
+      headerAction={
+        <Button label="New map" icon="add" variant="outline" size="pill" onPress={createEmptyMap} />
+      }
+    >
+      {isEmpty ? (
+        <>
+          {notices}
+          <MapListPlaceholder onCreate={createEmptyMap} />
+        </>
+      ) : (
+        <FlashList
+          data={shownMaps}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <MyMapRow map={item} now={now} actions={actions} />}
+          ItemSeparatorComponent={MapRowSeparator}
+          ListHeaderComponent={
+            <View style={styles.listHeader}>
+              {notices}
+              <SearchField label="Search maps" value={searchText} onChangeText={setSearchText} />
+              <MapListControls sortOrder={sortOrder} onSortOrderChange={setSortOrder} />
+            </View>
+          }
+          ListEmptyComponent={
+            <View style={styles.noResults}>
+              <EmptyState
+                headline="No maps match"
+                accentSuffix="match"
+                message="Try another word from the title, or the owner's name."
+              />
+            </View>
+          }
+          // By default the list would scroll after a row that sorting moves.
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          contentContainerStyle={{ paddingBottom }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  listHeader: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+  noResults: { paddingHorizontal: spacing.gutter },
+});

@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useSyncSummary } from '@/src/lib/mapSync/syncContext';
+import { formatCount } from '@/src/lib/model/text';
+
+import { Button } from '../Button';
+import { Notice } from '../Notice';
+
+export function RecoveredNotice(): ReactElement | null {
+  const { recoveredCount } = useSyncSummary();
+  if (recoveredCount === 0) return null;
+  return (
+    <Notice
+      icon="time-outline"
+      tone="warning"
+      title={`${formatCount(recoveredCount, 'item')} in Recovered`}
+      message="We kept work that couldn't be saved."
+      action={
+        <Button
+          label="Review"
+          variant="secondary"
+          size="pill"
+          onPress={() => router.navigate('/recovered')}
+        />
+      }
+    />
+  );
+}
