@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/src/components/shell/NotFoundScreen';
+export { AccountScreen as default } from '@/src/components/account/AccountScreen';

@@ -1,0 +1,1 @@
+export { PhoneFeaturesScreen as default } from '@/src/components/account/PhoneFeaturesScreen';

@@ -1,0 +1,43 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
+
+import { useSession, watchSession } from '@/src/lib/account/session';
+import { restoreSignInProgress } from '@/src/lib/account/signInProgress';
+import { connectQueryManagers, createQueryClient } from '@/src/lib/queries/queryClient';
+
+import { AccountScope } from './AccountScope';
+import { RouteGate } from './RouteGate';
+
+const signedOutQueryClient = createQueryClient();
+
+/** Renders nothing, and so leaves the splash screen up, until the session is known. */
+export function RootNavigator(): ReactElement | null {
+  const userId = useSession((session) => session.userId);
+  const [isProgressRestored, setIsProgressRestored] = useState(false);
+  useEffect(() => {
+    connectQueryManagers();
+    void restoreSignInProgress().then(() => setIsProgressRestored(true));
+    return watchSession();
+  }, []);
+  if (userId === undefined || !isProgressRestored) return null;
+
+  const stack = (
+    <Stack
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) => <RouteGate routeName={route.name}>{children}</RouteGate>}
+    >
+      <Stack.Screen name="(tabs)" />
+      <Stack.Protected guard={userId === null}>
+        <Stack.Screen name="(auth)" options={{ animation: 'none' }} />
+      </Stack.Protected>
+    </Stack>
+  );
+  if (userId === null)
+    return <QueryClientProvider client={signedOutQueryClient}>{stack}</QueryClientProvider>;
+  return (
+    <AccountScope key={userId} userId={userId}>
+      {stack}
+    </AccountScope>
+  );
+}

@@ -1,0 +1,99 @@
+import { router } from 'expo-router';
+import { Fragment, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { colors, radii, sizes, spacing } from '@/constants/tokens';
+
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Headline } from '../EmptyState';
+import { LogoMark } from '../LogoMark';
+import { Screen } from '../Screen';
+import { Touchable } from '../Touchable';
+import { Watermark } from './AuthPage';
+import { PasskeyButton } from './PasskeyButton';
+import { WelcomeIllustration } from './WelcomeIllustration';
+
+/** On a shorter window the illustration would push the buttons out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 660;
+const LEGAL_LINKS = [
+  { label: 'Terms', href: '/legal/terms' },
+  { label: 'Privacy', href: '/legal/privacy' },
+];
+
+function LegalLinks(): ReactElement {
+  return (
+    <View style={styles.legalLinks}>
+      <AppText variant="caption" tone="secondary">
+        Free account
+      </AppText>
+      {LEGAL_LINKS.map(({ label, href }) => (
+        <Fragment key={href}>
+          <AppText variant="caption" tone="secondary" aria-hidden>
+            ·
+          </AppText>
+          <Touchable role="link" onPress={() => router.push(href)} style={styles.legalLink}>
+            <AppText variant="caption" tone="secondary" style={styles.underlined}>
+              {label}
+            </AppText>
+          </Touchable>
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+export function WelcomeScreen(): ReactElement {
+  const { height } = useWindowDimensions();
+  return (
+    <Screen kind="plain" background={<Watermark />}>
+      <View style={styles.brand}>
+        <LogoMark size={32} />
+        <AppText variant="title" maxFontSizeMultiplier={1.4}>
+          Offshoot
+        </AppText>
+      </View>
+      <View style={styles.introduction}>
+        <Headline text={'Grow ideas\ntogether.'} accentSuffix="together." />
+        <AppText tone="secondary">
+          Map a plan with your team, wherever you are. It keeps working when the signal drops.
+        </AppText>
+        {height >= MIN_ILLUSTRATED_HEIGHT && <WelcomeIllustration />}
+      </View>
+      <View style={styles.actions}>
+        <Button label="Continue with e-mail" onPress={() => router.push('/email')} />
+        <PasskeyButton />
+        <LegalLinks />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
+  introduction: { flexGrow: 1, gap: spacing.lg },
+  actions: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingBottom: spacing.xs,
+    borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  legalLinks: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.xs,
+    marginTop: -spacing.sm,
+  },
+  legalLink: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  underlined: { textDecorationLine: 'underline' },
+});
