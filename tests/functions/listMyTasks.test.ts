@@ -24,12 +24,11 @@ async function listTasks(caller, data = null) {
   return (await server.callFunction('listMyTasks', caller, data)).tasks;
 }
 
-test('returns a task with its topic and map, and no other field', async () => {
+test('returns a task with its topic text, and no other field', async () => {
   const { mapId, topicId } = await seedMapWithTask({ owner: sam });
   expect(await listTasks(sam)).toEqual([
     {
       mapId,
-      mapTitle: 'Offsite',
       topicId,
       topicText: 'Venue',
       done: false,
@@ -40,9 +39,11 @@ test('returns a task with its topic and map, and no other field', async () => {
 });
 
 test('covers owned and shared maps', async () => {
-  await seedMapWithTask({ owner: sam, title: 'Owned' });
-  await seedMapWithTask({ owner: ana, editors: [sam], title: 'Shared' });
-  expect((await listTasks(sam)).map(({ mapTitle }) => mapTitle).sort()).toEqual(['Owned', 'Shared']);
+  const ownedMap = await seedMapWithTask({ owner: sam });
+  const sharedMap = await seedMapWithTask({ owner: ana, editors: [sam] });
+  expect((await listTasks(sam)).map(({ mapId }) => mapId).sort()).toEqual(
+    [ownedMap.mapId, sharedMap.mapId].sort(),
+  );
 });
 
 test("never returns another member's tasks, whatever the request names", async () => {

@@ -26,7 +26,6 @@ async function readMapTasks(
     return myTaskSchema.parse({
       ...task.data(),
       mapId,
-      mapTitle: map.title,
       topicId: task.id,
       topicText: topic.text,
     });

@@ -5,9 +5,9 @@ import type { Patch } from './patch';
 const TASK_GROUP_NAMES = ['Overdue', 'Today', 'Upcoming', 'Done'] as const;
 export type TaskGroupName = (typeof TASK_GROUP_NAMES)[number];
 
-export interface TaskGroup {
+export interface TaskGroup<Item extends MyTask> {
   name: TaskGroupName;
-  tasks: MyTask[];
+  tasks: Item[];
 }
 
 export interface MapPatch {
@@ -49,7 +49,7 @@ function compareTasks(first: MyTask, second: MyTask): number {
 }
 
 /** Returns the non-empty groups in display order. */
-export function groupMyTasks(tasks: readonly MyTask[], today: string): TaskGroup[] {
+export function groupMyTasks<Item extends MyTask>(tasks: readonly Item[], today: string): TaskGroup<Item>[] {
   return TASK_GROUP_NAMES.map((name) => ({
     name,
     tasks: tasks.filter((task) => getTaskGroupName(task, today) === name).sort(compareTasks),

@@ -1,3 +1,10 @@
+import { isTaskOverdue } from '@/src/lib/model/dueDates';
+
+import { useMyTasks } from './useMyTasks';
+import { useToday } from './useToday';
+
 export function useOverdueTaskCount(): number {
-  return 0;
+  const { tasks = [] } = useMyTasks({ isPolling: false });
+  const today = useToday();
+  return tasks.filter((task) => isTaskOverdue(task, today)).length;
 }

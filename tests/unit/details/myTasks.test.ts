@@ -6,7 +6,6 @@ const TODAY = '2027-01-08';
 function createMyTask(topicId, fields = {}) {
   return {
     mapId: 'map',
-    mapTitle: 'Launch',
     topicId,
     topicText: topicId,
     done: false,

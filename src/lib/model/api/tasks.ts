@@ -7,7 +7,6 @@ import { defineEndpoint, emptySchema } from './endpoint';
 /** A malformed field that another client stored reads as its default, so it cannot fail the whole list. */
 export const myTaskSchema = z.object({
   mapId: z.string(),
-  mapTitle: z.string(),
   topicId: z.string(),
   topicText: z.string().catch(RECORD_DEFAULTS.topics.text),
   done: z.boolean().catch(RECORD_DEFAULTS.tasks.done),

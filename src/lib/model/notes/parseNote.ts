@@ -142,6 +142,8 @@ function collapseWhitespace(runs: TextRun[]): TextRun[] {
 export function parseNoteLines(html: string): NoteLine[] {
   const collector = new NoteLineCollector();
   // Another client may store plain text, whose line breaks are significant.
-  new Parser(collector).end(/<[a-z]/i.test(html) ? html : html.replaceAll('\n', '<br>'));
+  new Parser(collector, { recognizeSelfClosing: true }).end(
+    /<[a-z]/i.test(html) ? html : html.replaceAll('\n', '<br>'),
+  );
   return collector.lines;
 }

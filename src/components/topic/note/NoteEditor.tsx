@@ -1,0 +1,158 @@
+import { useCallback, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type {
+  EnrichedTextInputInstance,
+  OnChangeSelectionEvent,
+  OnChangeStateEvent,
+  OnLinkDetected,
+} from 'react-native-enriched-html';
+
+import { spacing } from '@/constants/tokens';
+import { Button } from '@/src/components/Button';
+import { Chip, ChipRow } from '@/src/components/Chip';
+import { IconButton } from '@/src/components/IconButton';
+import { Notice } from '@/src/components/Notice';
+import { REFUSALS } from '@/src/lib/model/commands/refusals';
+import { normalizeLink } from '@/src/lib/model/links';
+import { useIsDialogOpen } from '@/src/lib/overlays/dialogs';
+import { promptLink } from '@/src/lib/topic/linkActions';
+import { openLink } from '@/src/lib/topic/openLink';
+import { useNoteDraft } from '@/src/lib/topic/useNoteDraft';
+
+import { FORMAT_TOGGLES, type NoteFormat } from './noteFormats';
+import { NoteInput } from './NoteInput';
+import { NoteSaveStatus } from './NoteSaveStatus';
+import { FormatVariantChips, NoteToolbar } from './NoteToolbar';
+
+export interface NoteEditorHandle {
+  /** Await it before unmounting the editor: iOS reports no change while an IME composition is open. */
+  finishEditing(): Promise<void>;
+}
+
+export interface NoteEditorProps {
+  ref?: Ref<NoteEditorHandle>;
+  topicId: string;
+}
+
+export function NoteEditor({ ref, topicId }: NoteEditorProps): ReactElement {
+  const inputRef = useRef<EnrichedTextInputInstance>(null);
+  const selectionRef = useRef<OnChangeSelectionEvent>({ start: 0, end: 0, text: '' });
+  const [isFocused, setIsFocused] = useState(false);
+  const [formats, setFormats] = useState<OnChangeStateEvent | null>(null);
+  const [detectedLink, setDetectedLink] = useState<OnLinkDetected | null>(null);
+  const isDialogOpen = useIsDialogOpen();
+  const { draft, editingRun, status, isOutdated, handleInputChange } = useNoteDraft(
+    topicId,
+    isFocused || isDialogOpen,
+  );
+  const selectedLink = formats?.link.isActive && detectedLink?.url ? detectedLink : null;
+
+  useImperativeHandle(ref, () => ({
+    async finishEditing() {
+      const input = inputRef.current;
+      if (!input || !isFocused) return;
+      input.blur();
+      draft.setInputHtml(await input.getHTML());
+    },
+  }));
+
+  const handleFocusChange = useCallback(
+    (hasFocus: boolean): void => {
+      if (hasFocus) draft.markInteraction();
+      setIsFocused(hasFocus);
+    },
+    [draft],
+  );
+  const handleSelectionChange = useCallback((selection: OnChangeSelectionEvent): void => {
+    selectionRef.current = selection;
+  }, []);
+
+  // A checkbox or a toolbar button can change the note before the input has the focus.
+  function handleTouchStart(): boolean {
+    draft.markInteraction();
+    return false;
+  }
+
+  function toggleFormat(format: NoteFormat): void {
+    if (!isFocused) inputRef.current?.focus();
+    // Only the checklist reads the argument: its items start unticked.
+    inputRef.current?.[FORMAT_TOGGLES[format]](false);
+  }
+
+  async function editLink(): Promise<void> {
+    const { start, end, text } = selectedLink ?? selectionRef.current;
+    const link = await promptLink(selectedLink?.url);
+    inputRef.current?.focus();
+    if (link !== null) inputRef.current?.setLink(start, end, text || link, link);
+  }
+
+  function showStoredNote(): void {
+    inputRef.current?.blur();
+    setIsFocused(false);
+    draft.loadStoredNote();
+  }
+
+  return (
+    <View style={styles.editor} onStartShouldSetResponderCapture={handleTouchStart}>
+      <NoteInput
+        key={editingRun.id}
+        inputRef={inputRef}
+        sanitizedHtml={editingRun.html}
+        onChangeHtml={handleInputChange}
+        onChangeFocus={handleFocusChange}
+        onChangeFormats={setFormats}
+        onChangeSelection={handleSelectionChange}
+        onLinkDetected={setDetectedLink}
+      />
+      <View style={styles.footer}>
+        {status === 'tooLong' && (
+          <Notice
+            tone="danger"
+            icon="alert-circle-outline"
+            title={REFUSALS.noteTooLong.message}
+            message="Formatting counts too. Shorten it to save your changes."
+          />
+        )}
+        {isOutdated && isFocused && (
+          <Notice
+            icon="people-outline"
+            title="A teammate changed this note"
+            message="If you keep typing, their version goes to Recovered."
+            action={<Button label="Show" variant="outline" size="pill" onPress={showStoredNote} />}
+          />
+        )}
+        <ChipRow>
+          <NoteSaveStatus status={status} />
+          {selectedLink ? (
+            <>
+              <Chip
+                label="Open"
+                onPress={() => openLink(normalizeLink(selectedLink.url) ?? selectedLink.url)}
+              />
+              <Chip
+                label="Unlink"
+                onPress={() => inputRef.current?.removeLink(selectedLink.start, selectedLink.end)}
+              />
+            </>
+          ) : (
+            <FormatVariantChips formats={formats} onToggleFormat={toggleFormat} />
+          )}
+          {isFocused && (
+            <IconButton
+              icon="chevron-down"
+              label="Hide keyboard"
+              tone="secondary"
+              onPress={() => inputRef.current?.blur()}
+            />
+          )}
+        </ChipRow>
+      </View>
+      <NoteToolbar formats={formats} onToggleFormat={toggleFormat} onEditLink={() => void editLink()} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  editor: { flex: 1 },
+  footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+});

@@ -1,0 +1,82 @@
+import { replaceEqualDeep, type QueryClient, type UseQueryOptions } from '@tanstack/react-query';
+
+import { callFunction } from '@/src/lib/firebase/callFunction';
+import { listMyTasksEndpoint, type MyTask } from '@/src/lib/model/api/tasks';
+import { applyPatchesToMyTasks, getTaskKey, indexMyTasks, type MapPatch } from '@/src/lib/model/myTasks';
+import type { Patch } from '@/src/lib/model/patch';
+import type { SyncEngine } from '@/src/lib/sync/syncEngine';
+
+/** Holds the server's list with this device's patches applied on top. */
+const MY_TASKS_KEY = ['myTasks'];
+const MIN_REFRESH_INTERVAL_MS = 10_000;
+const REFRESH_INTERVAL_PER_TASK_MS = 100;
+
+/** A refresh costs the server two reads per task, so a longer list refreshes less often. */
+export function getRefreshIntervalMs(tasks: MyTask[] = []): number {
+  return Math.max(MIN_REFRESH_INTERVAL_MS, tasks.length * REFRESH_INTERVAL_PER_TASK_MS);
+}
+
+/** Calls `listener` now and on every engine change, with the pending patches that it has not received yet. */
+function subscribeToNewPatches(engine: SyncEngine, listener: (patches: MapPatch[]) => void): () => void {
+  const reportedPatches = new WeakSet<Patch>();
+  function reportNewPatches(): void {
+    const newPatches = [...engine.getPendingPatches()].flatMap(([mapId, patches]) =>
+      patches.filter((patch) => !reportedPatches.has(patch)).map((patch) => ({ mapId, patch })),
+    );
+    newPatches.forEach(({ patch }) => reportedPatches.add(patch));
+    listener(newPatches);
+  }
+  reportNewPatches();
+  return engine.subscribe(reportNewPatches);
+}
+
+/** The reply can predate any patch that was pending during the call, so those patches are applied to it. */
+async function fetchMyTasks(client: QueryClient, engine: SyncEngine, userId: string): Promise<MyTask[]> {
+  const patchBatches: MapPatch[][] = [];
+  const unsubscribe = subscribeToNewPatches(engine, (patches) => patchBatches.push(patches));
+  const { tasks } = await callFunction(listMyTasksEndpoint, {}).finally(unsubscribe);
+  const cachedTasks = indexMyTasks(client.getQueryData<MyTask[]>(MY_TASKS_KEY) ?? []);
+  return applyPatchesToMyTasks(tasks, patchBatches.flat(), userId, (mapId, topicId) =>
+    cachedTasks.get(getTaskKey(mapId, topicId)),
+  );
+}
+
+export function getMyTasksQueryOptions(engine: SyncEngine, userId: string): UseQueryOptions<MyTask[]> {
+  return {
+    queryKey: MY_TASKS_KEY,
+    queryFn: ({ client }) => fetchMyTasks(client, engine, userId),
+    retry: 1,
+    meta: { persist: true },
+  };
+}
+
+/** Applies this device's edits to the cached list at once, and refetches it when they have been sent or refused. */
+export function subscribeToLocalTaskChanges(
+  client: QueryClient,
+  engine: SyncEngine,
+  userId: string,
+): () => void {
+  function findTaskInOpenMap(mapId: string, topicId: string): MyTask | undefined {
+    const document = engine.getOpenDocument(mapId);
+    const topic = document?.getTopic(topicId);
+    const task = document?.getTask(topicId);
+    if (!topic || task?.assigneeId !== userId) return undefined;
+    const { done, dueDate, priority } = task;
+    return { mapId, topicId, topicText: topic.text, done, dueDate, priority };
+  }
+
+  let hasUnconfirmedChanges = false;
+  return subscribeToNewPatches(engine, (patches) => {
+    if (patches.length > 0) {
+      const cachedTasks = client.getQueryData<MyTask[]>(MY_TASKS_KEY) ?? [];
+      const tasks = applyPatchesToMyTasks(cachedTasks, patches, userId, findTaskInOpenMap);
+      // Setting equal data would still write the whole query cache to storage.
+      if (replaceEqualDeep(cachedTasks, tasks) === cachedTasks) return;
+      client.setQueryData(MY_TASKS_KEY, tasks);
+      hasUnconfirmedChanges = true;
+    } else if (hasUnconfirmedChanges && engine.getSummary().pendingCount === 0) {
+      hasUnconfirmedChanges = false;
+      void client.invalidateQueries({ queryKey: MY_TASKS_KEY });
+    }
+  });
+}
