@@ -1,3 +1,4 @@
+import { isomorphicDecode } from '@exodus/bytes/encoding.js';
 import JSZip from 'jszip';
 
 import { LIMITS } from '@/constants/limits';
@@ -16,9 +17,24 @@ declare module 'jszip' {
 export type ArchiveReader = (path: string) => Promise<string | undefined>;
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+/** The record that precedes an entry's name in the directory at the end of an archive. */
+const DIRECTORY_HEADER = { signature: 'PK\x01\x02', length: 46, sizeOffset: 24 };
+const DIRECTORY_SEARCH_BYTES = 65_536;
 
 export function isArchive(bytes: Uint8Array): boolean {
   return ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
+}
+
+/** JSZip keeps this size private, and without it a refusal takes seconds on a phone. Returns 0 if not found. */
+function findDeclaredSize(bytes: Uint8Array, entryName: string): number {
+  const tail = bytes.subarray(-DIRECTORY_SEARCH_BYTES);
+  const tailText = isomorphicDecode(tail);
+  const headerIndex = tailText.lastIndexOf(entryName) - DIRECTORY_HEADER.length;
+  if (headerIndex < 0 || !tailText.startsWith(DIRECTORY_HEADER.signature, headerIndex)) return 0;
+  return new DataView(tail.buffer, tail.byteOffset).getUint32(
+    headerIndex + DIRECTORY_HEADER.sizeOffset,
+    true,
+  );
 }
 
 /** Counts the bytes as they are inflated, because an archive can misstate an entry's size. */
@@ -42,6 +58,9 @@ export async function openArchive(bytes: Uint8Array): Promise<ArchiveReader> {
   });
   return async (path) => {
     const entry = archive.file(path) ?? archive.file(`/${path}`);
-    return entry ? decodeText(await inflateEntry(entry)) : undefined;
+    if (!entry) return undefined;
+    if (findDeclaredSize(bytes, entry.name) > LIMITS.importSizeBytes)
+      throw new ImportError('contentTooLarge');
+    return decodeText(await inflateEntry(entry));
   };
 }

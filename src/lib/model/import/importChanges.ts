@@ -107,8 +107,9 @@ const CHANGE_DESCRIPTIONS = {
   brokenConnection: {
     outcome: 'omitted',
     nouns: ['loose connection'],
-    detail: 'A connection needs a different topic at each end.',
+    detail: 'The topic at one end is no longer in the file.',
   },
+  selfConnection: { outcome: 'omitted', nouns: ['looped arrow'], detail: "A topic can't connect to itself." },
   encryptedBranch: {
     outcome: 'omitted',
     nouns: ['locked branch', 'locked branches'],

@@ -3,6 +3,7 @@ import { LIMITS } from '@/constants/limits';
 import type { BranchData } from '../branchData';
 import type { CommandRefusal } from '../commandResult';
 import { DEFAULT_MAP_TITLE } from '../mapInfo';
+import { deriveMapTitle } from '../mapTitle';
 import { addOutlineTopics } from '../outline/readOutline';
 import { truncateText } from '../text';
 import { isArchive, openArchive } from './archive';
@@ -102,7 +103,7 @@ function buildMap(fileName: string, builder: MapBuilder): ImportedMap {
   if (root) delete root.collapsed;
   else builder.changes.record('addedRoot', topLevelTopics.length);
   return {
-    title: truncateText(fullTitle, LIMITS.titleLength).trim() || DEFAULT_MAP_TITLE,
+    title: deriveMapTitle(fullTitle),
     content: root ? data : addRootTopic(data, fullTitle),
     changes: builder.changes.counts,
   };

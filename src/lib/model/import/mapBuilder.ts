@@ -121,10 +121,8 @@ export class MapBuilder {
   }
 
   private connectTopics(fromIndex: number | undefined, toIndex: number | undefined, label: string): void {
-    if (fromIndex === undefined || toIndex === undefined || fromIndex === toIndex) {
-      this.changes.record('brokenConnection');
-      return;
-    }
+    if (fromIndex === undefined || toIndex === undefined) return this.changes.record('brokenConnection');
+    if (fromIndex === toIndex) return this.changes.record('selfConnection');
     const pairId = getConnectionId(String(fromIndex), String(toIndex));
     const existing = this.connectionsByPair.get(pairId);
     if (existing) {

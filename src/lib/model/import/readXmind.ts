@@ -91,7 +91,7 @@ async function readSheets(readEntry: ArchiveReader, changes: ChangeLog): Promise
   if (json !== undefined) return parseWithSchema(xmindSheetsSchema, parseJson(json));
 
   const contentXml = await readEntry('content.xml');
-  if (contentXml === undefined) throw new ImportError('unknownFormat');
+  if (!contentXml?.includes('<xmap-content')) throw new ImportError('unknownFormat');
   const stylesXml = await readEntry('styles.xml');
   changes.record('comment', (await readEntry('comments.xml'))?.match(/<comment\s/g)?.length ?? 0);
   return convertXmindXml(parseXml(contentXml, changes), stylesXml ? parseXml(stylesXml, changes) : undefined);

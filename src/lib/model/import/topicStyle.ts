@@ -1,6 +1,12 @@
+import { CONTRAST_COLORS, DEFAULT_MAP_THEME } from '@/constants/mapThemes';
+
 import type { BranchTopic } from '../branchData';
+import { getContrastRatio, MIN_TEXT_CONTRAST } from '../colorContrast';
 import type { ChangeLog } from './importChanges';
 import type { SourceTopic } from './sourceTopic';
+
+/** Other applications draw on a white page, and their users chose text colours for it. */
+const SOURCE_PAGE_COLOR = CONTRAST_COLORS.onDark.text;
 
 /** Matched against the icon names of FreeMind, Freeplane, Xmind and MindMeister. */
 const ICON_PATTERNS: [pattern: RegExp, glyphName: string][] = [
@@ -38,5 +44,13 @@ export function convertStyle(
 
   const textColor = parseColor(source.textColor);
   const fillColor = parseColor(source.fillColor);
+  if (
+    textColor &&
+    !fillColor &&
+    getContrastRatio(textColor, DEFAULT_MAP_THEME.topicFill) < MIN_TEXT_CONTRAST
+  ) {
+    changes.record('darkText');
+    return { icon, textColor, fillColor: SOURCE_PAGE_COLOR };
+  }
   return { icon, textColor, fillColor };
 }

@@ -32,7 +32,11 @@ function inferTabWidth(indentations: string[]): number {
   const hasTabs = indentations.some((indentation) => indentation.includes('\t'));
   if (!hasTabs || spaceCounts.length === 0) return DEFAULT_TAB_WIDTH;
   const levelWidth = spaceCounts.reduce((smallest, count) => Math.min(smallest, count), DEFAULT_TAB_WIDTH);
-  return [levelWidth, ...COMMON_TAB_WIDTHS]
+  // An editor that packs spaces into tabs leaves, after the tabs, fewer spaces than a tab is wide.
+  const packedWidths = indentations.some((indentation) => indentation.includes('\t '))
+    ? COMMON_TAB_WIDTHS.filter((tabWidth) => spaceCounts.every((count) => count < tabWidth))
+    : [];
+  return [...packedWidths, levelWidth, ...COMMON_TAB_WIDTHS]
     .map((tabWidth) => ({ tabWidth, skipCount: countSkippedLevels(indentations, tabWidth) }))
     .reduce((best, candidate) => (candidate.skipCount < best.skipCount ? candidate : best)).tabWidth;
 }

@@ -1,5 +1,8 @@
+import { LIMITS } from '@/constants/limits';
+
 import type { BranchTask } from '../branchData';
 import { calendarDateSchema } from '../dueDates';
+import { ImportError } from '../import/importError';
 import type { TaskPriority } from '../records';
 
 export const BULLET_MARKER = /^[-*+•◦▪‣●○■–](?:\s+|$)/;
@@ -23,6 +26,15 @@ export interface OutlineItem {
   text: string;
   noteLines: string[];
   links: string[];
+}
+
+/** Escapes make an item's source longer than the text and note that it holds, but not by this much. */
+const MAX_ITEM_SOURCE_LENGTH = LIMITS.noteLength * 3;
+
+/** Refuses an oversized item before time is spent on converting it. */
+export function assertItemSize({ text, noteLines }: OutlineItem): void {
+  const sourceLength = noteLines.reduce((length, line) => length + line.length, text.length);
+  if (sourceLength > MAX_ITEM_SOURCE_LENGTH) throw new ImportError('noteTooLong');
 }
 
 export function matchListMarker(text: string): string | undefined {

@@ -2,10 +2,11 @@ import { escapeUTF8 } from 'entities/escape';
 import { Lexer, Parser, Renderer, type Links, type MarkedOptions } from 'marked';
 
 import { extractHtmlText, startsWithHtmlTag, wrapPlainText, type HtmlText } from '../import/htmlText';
+import { ImportError } from '../import/importError';
 import type { MapBuilder } from '../import/mapBuilder';
 import { parseMarkdownItems } from './markdownItems';
 import type { OutlineLine } from './outlineLines';
-import { parseTaskText } from './outlineSyntax';
+import { assertItemSize, parseTaskText } from './outlineSyntax';
 
 const INLINE_SYNTAX = /[\\`*_~[<&@]|:\/\/|www\./i;
 const FOLD_COMMENT = /<!-- ?(?:markmap: )?fold(?:All)? ?-->/;
@@ -21,9 +22,14 @@ function renderMarkdown(source: string, scope: 'inline' | 'block', linkTargets: 
   const options: MarkedOptions = { gfm: true, breaks: true, renderer };
   const lexer = new Lexer(options);
   lexer.tokens.links = linkTargets;
-  return scope === 'inline'
-    ? Parser.parseInline(lexer.inlineTokens(source), options)
-    : Parser.parse(lexer.lex(source), options);
+  try {
+    return scope === 'inline'
+      ? Parser.parseInline(lexer.inlineTokens(source), options)
+      : Parser.parse(lexer.lex(source), options);
+  } catch (error) {
+    // The lexer is recursive, so thousands of nested quotes or emphases overflow the stack.
+    throw error instanceof RangeError ? new ImportError('tooDeep') : error;
+  }
 }
 
 function readInlineText(source: string, linkTargets: Links): HtmlText {
@@ -35,6 +41,7 @@ function readInlineText(source: string, linkTargets: Links): HtmlText {
 /** Headings and list items are topics. Everything between two topics is the note of the first. */
 export function readMarkdownOutline(lines: OutlineLine[], builder: MapBuilder): void {
   const { items, linkDefinitions } = parseMarkdownItems(lines, builder.changes);
+  items.forEach(assertItemSize);
   const linkTargets = Lexer.lex(linkDefinitions.join('\n')).links;
   for (const { depth, text: source, noteLines, links } of items) {
     const { text, task } = parseTaskText(source);

@@ -28,20 +28,26 @@ function removeTrialFooter(text: string, builder: MapBuilder): string {
   return text.slice(0, lastLineStart);
 }
 
-/** A stray "- item" or "# of seats" in an indented list must not turn its other lines into notes. */
-function isMarkdown(lines: OutlineLine[], isMarkdownFile: boolean): boolean {
-  const contentLines = lines.filter(({ text }) => text !== '');
-  const isHeading = ({ indent, text }: OutlineLine): boolean => indent < 2 && HEADING_MARKER.test(text);
-  const isListItem = ({ text }: OutlineLine): boolean => matchListMarker(text) !== undefined;
-  const hasHeading = contentLines.some(isHeading);
-  const hasListItem = contentLines.some(isListItem);
-  if (isMarkdownFile)
-    return hasHeading || hasListItem || contentLines.some(({ text }) => /^={2,}$/.test(text));
-  const [firstLine] = contentLines;
-  return (
-    (hasHeading && hasListItem) ||
-    (firstLine !== undefined && (isHeading(firstLine) || isListItem(firstLine)))
-  );
+function isHeading({ indent, text }: OutlineLine): boolean {
+  return indent === 0 && (HEADING_MARKER.test(text) || /^={3,}$/.test(text));
+}
+
+function isListItem({ text }: OutlineLine): boolean {
+  return matchListMarker(text) !== undefined;
+}
+
+function isUnmarkedChild(line: OutlineLine, previousLine: OutlineLine = line): boolean {
+  return line.indent > previousLine.indent && !isListItem(line) && !/^[<>`]/.test(line.text);
+}
+
+/** Markdown reads unmarked lines as prose, so one "- item" or "# of seats" in a plain list is not enough. */
+function isMarkdown(allLines: OutlineLine[], isMarkdownFile: boolean): boolean {
+  const lines = allLines.filter(({ text }) => text !== '');
+  const [firstLine] = lines;
+  if (!firstLine) return false;
+  if (isMarkdownFile) return lines.some(isHeading) || lines.some(isListItem);
+  if (isHeading(firstLine) || (lines.some(isHeading) && lines.some(isListItem))) return true;
+  return isListItem(firstLine) && !lines.some((line, index) => isUnmarkedChild(line, lines[index - 1]));
 }
 
 /** Adds the topics of an indented list or a Markdown outline to `builder`. Paste and import both use it. */

@@ -2,6 +2,7 @@ import type { MapBuilder } from '../import/mapBuilder';
 import { convertTextToNoteHtml } from '../notes/noteText';
 import { DepthTracker, type OutlineLine } from './outlineLines';
 import {
+  assertItemSize,
   BULLET_MARKER,
   HORIZONTAL_RULE,
   LINK_LINE,
@@ -43,7 +44,9 @@ function parseItems(lines: OutlineLine[]): OutlineItem[] {
 
 /** Every line is a topic, nested by its indentation, and its text is taken literally. */
 export function readPlainOutline(lines: OutlineLine[], builder: MapBuilder): void {
-  for (const { depth, text: source, noteLines, links } of parseItems(lines)) {
+  const items = parseItems(lines);
+  items.forEach(assertItemSize);
+  for (const { depth, text: source, noteLines, links } of items) {
     const { text, task } = parseTaskText(source);
     const noteParts = noteLines.length > 0 ? [convertTextToNoteHtml(noteLines.join('\n'))] : [];
     builder.addTopic({ depth, text: unescapePlainText(text), task, noteParts, links });
