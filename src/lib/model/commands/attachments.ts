@@ -1,6 +1,6 @@
 import { LIMITS } from '@/constants/limits';
 
-import { acceptCommand, refuseCommand, type CommandRefusal, type CommandResult } from '../commandResult';
+import { acceptCommand, refuseCommand, type CommandResult } from '../commandResult';
 import { formatFileSize } from '../fileSize';
 import type { MapDocument } from '../mapDocument';
 import { changeListPatch, createRecordPatch, deleteRecordPatch, type Patch } from '../patch';
