@@ -28,7 +28,7 @@ export function EditorCanvas({ canvasRef, insets, peers }: EditorCanvasProps): R
   const canEdit = useCanEdit();
   const clipboard = useBranchClipboard();
   const [initialCamera] = useState(editor.camera);
-  useCenterRequest((topicId) => canvasRef.current?.centerTopic(topicId));
+  useCenterRequest(({ topicId, fitChildren }) => canvasRef.current?.centerTopic(topicId, { fitChildren }));
   useEditorKeys((topicId, direction) => canvasRef.current?.getNeighborId(topicId, direction));
 
   const previewSheetHeight = useWindowDimensions().height * PREVIEW_SHEET_HEIGHT_FRACTION;

@@ -1,11 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { colors, spacing } from '@/constants/tokens';
-
-import { AppText } from '../AppText';
 import { EmptyState } from '../EmptyState';
+import { LoadingState } from '../LoadingState';
 import { Screen } from '../Screen';
 
 const MESSAGES = {
@@ -30,10 +27,7 @@ export function EditorPlaceholder({ phase, title }: EditorPlaceholderProps): Rea
   return (
     <Screen kind="stack" title={title} scrollable={phase !== 'loading'}>
       {phase === 'loading' ? (
-        <View style={styles.loading}>
-          <ActivityIndicator aria-label="Loading" size="large" color={colors.accent} />
-          <AppText tone="secondary">Opening your map</AppText>
-        </View>
+        <LoadingState message="Opening your map" />
       ) : (
         <EmptyState
           {...MESSAGES[phase]}
@@ -43,7 +37,3 @@ export function EditorPlaceholder({ phase, title }: EditorPlaceholderProps): Rea
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  loading: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
-});

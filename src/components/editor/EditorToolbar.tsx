@@ -45,7 +45,10 @@ const ACTIONS: ToolbarAction[] = [
     label: 'Style',
     icon: 'color-palette-outline',
     disabledFor: ['none'],
-    run: (editor, topicId) => editor.openSheet({ kind: 'style', topicId }),
+    run: (editor, topicId) => {
+      editor.openSheet({ kind: 'style', topicId });
+      editor.goToTopic(topicId);
+    },
   },
   {
     label: 'Attach',

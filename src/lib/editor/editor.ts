@@ -1,6 +1,5 @@
 import { createStore } from 'zustand/vanilla';
 
-import { LIMITS } from '@/constants/limits';
 import type { CameraState } from '@/src/lib/canvas/canvasTypes';
 import type { StoredValue } from '@/src/lib/device/storedValue';
 import type { CommandResult } from '@/src/lib/model/commandResult';
@@ -9,8 +8,8 @@ import { getAdjacentSiblingId } from '@/src/lib/model/commands/stepTopic';
 import { isTopicFolded, toggleFoldOverride, unfoldAncestors } from '@/src/lib/model/folding';
 import type { MapDocument } from '@/src/lib/model/mapDocument';
 import { canEditContent, DEFAULT_MAP_TITLE } from '@/src/lib/model/mapInfo';
+import { deriveMapTitle } from '@/src/lib/model/mapTitle';
 import { ROOT_TOPIC_ID } from '@/src/lib/model/records';
-import { truncateText } from '@/src/lib/model/text';
 import type { StepInverse } from '@/src/lib/model/undo/invertStep';
 import { UndoHistory } from '@/src/lib/model/undo/undoHistory';
 import { dismissToast, showToast, useToastStore, type Toast } from '@/src/lib/overlays/toasts';
@@ -103,10 +102,10 @@ export class Editor {
   }
 
   /** Reveals a topic and centres it. */
-  goToTopic(topicId: string): void {
+  goToTopic(topicId: string, { fitChildren = false } = {}): void {
     if (!this.document.getTopic(topicId)) return;
     this.revealTopic(topicId);
-    this.store.setState({ centerRequest: { topicId } });
+    this.store.setState({ centerRequest: { topicId, fitChildren } });
   }
 
   /** Owners and editors fold for everyone. Viewers fold on their own device. */
@@ -128,14 +127,13 @@ export class Editor {
     const previousFocusId = this.state.focusTopicId;
     const foldOverrides = new Map(this.state.foldOverrides).set(topicId, false);
     this.store.setState({ focusTopicId: isRoot ? null : topicId, foldOverrides });
-    this.goToTopic(isRoot && previousFocusId !== null ? previousFocusId : topicId);
+    this.goToTopic(isRoot && previousFocusId !== null ? previousFocusId : topicId, { fitChildren: !isRoot });
   }
 
   /** Gives a map that still has the default title the text of its root. */
   nameUntitledMap(): void {
     const { map, role } = this.session.getStatus();
-    const rootText = this.document.getTopic(ROOT_TOPIC_ID)?.text ?? '';
-    const title = truncateText(rootText.replace(/\s+/g, ' ').trim(), LIMITS.titleLength).trim();
+    const title = deriveMapTitle(this.document.getTopic(ROOT_TOPIC_ID)?.text ?? '');
     const isUntitled = map?.title === DEFAULT_MAP_TITLE;
     if (role === 'owner' && isUntitled && title !== '' && title !== DEFAULT_MAP_TITLE)
       this.session.updateMap({ title });

@@ -9,6 +9,11 @@ export type EditorSheet =
   | { kind: 'recovered'; topicId?: string }
   | { kind: 'theme' | 'share' | 'export' | 'slides' | 'attached' };
 
+export interface CenterRequest {
+  topicId: string;
+  fitChildren: boolean;
+}
+
 /** State of the open map that stays on this device. The content lives in the MapDocument. */
 export interface EditorState {
   view: 'canvas' | 'outline';
@@ -18,7 +23,7 @@ export interface EditorState {
   focusTopicId: string | null;
   foldOverrides: FoldOverrides;
   /** Asks the current view to centre this topic. The view clears it. */
-  centerRequest: { topicId: string } | null;
+  centerRequest: CenterRequest | null;
   /** Set while a topic's text is being typed. */
   draft: { topicId: string; text: string } | null;
   /** Set in connect mode. */

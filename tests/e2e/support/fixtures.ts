@@ -9,6 +9,12 @@ import { setNavigatorOnline } from './network';
 /** What the browser and the Firestore SDK log for a failed request, which tests cause on purpose. */
 const NETWORK_FAILURE_PATTERN = /Failed to load resource|@firebase\/firestore|navigator\.vibrate/;
 
+const MAX_STACK_LINE_COUNT = 8;
+
+function truncateStack(text: string) {
+  return text.split('\n', MAX_STACK_LINE_COUNT).join('\n');
+}
+
 interface TestFixtures {
   /** Opens `path` in a new browser profile, signed in as `account` or signed out when it is null. */
   openApp: (account: Identity | null, path?: string, options?: BrowserContextOptions) => Promise<Page>;
@@ -34,10 +40,10 @@ export const test = baseTest.extend<TestFixtures, { admin: AdminClient }>({
       // Keeps Fast Refresh from reloading the page when the tests run against `npm run dev`.
       await context.routeWebSocket(/\/(hot|message)/, () => undefined);
       const page = await context.newPage();
-      page.on('pageerror', (error) => consoleErrors.push(error.stack ?? error.message));
+      page.on('pageerror', (error) => consoleErrors.push(truncateStack(error.stack ?? error.message)));
       page.on('console', (message) => {
         if (message.type() === 'error' && !NETWORK_FAILURE_PATTERN.test(message.text()))
-          consoleErrors.push(message.text());
+          consoleErrors.push(truncateStack(message.text()));
       });
       await setNavigatorOnline(page, true);
       await page.goto(path);

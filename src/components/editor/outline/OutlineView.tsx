@@ -51,7 +51,7 @@ export function OutlineView({
   }
   const scrollToSelection = useEffectEvent(() => scrollIntoView(selectedTopicId));
   useEffect(() => scrollToSelection(), [selectedTopicId, listHeight]);
-  useCenterRequest(scrollIntoView);
+  useCenterRequest(({ topicId }) => scrollIntoView(topicId));
 
   useEditorKeys((topicId: string, direction: Direction) => {
     if (direction === 'left') return topicId === topTopicId ? null : editor.document.getParentId(topicId);
