@@ -9,6 +9,7 @@ import { createAccountQueryCache } from '@/src/lib/queries/queryClient';
 import { FilesProvider } from '../files/FilesProvider';
 import { MapListSync } from '../maps/MapListSync';
 import { SyncProvider } from '../sync/SyncProvider';
+import { MyTasksSync } from '../tasks/MyTasksSync';
 
 /** Holds all in-memory state of one account. Give it `key={userId}`, so that no other account sees that state. */
 export function AccountScope({ userId, children }: { userId: string; children: ReactNode }): ReactElement {
@@ -24,6 +25,7 @@ export function AccountScope({ userId, children }: { userId: string; children: R
         <SyncProvider userId={userId}>
           <FilesProvider userId={userId}>
             <MapListSync />
+            <MyTasksSync />
             {children}
           </FilesProvider>
         </SyncProvider>

@@ -24,7 +24,7 @@ const LEGAL_LINKS = [
 function LegalLinks(): ReactElement {
   return (
     <View style={styles.legalLinks}>
-      <AppText variant="caption" tone="secondary">
+      <AppText variant="caption" tone="secondary" style={styles.legalPrefix}>
         Free account
       </AppText>
       {LEGAL_LINKS.map(({ label, href }) => (
@@ -86,14 +86,15 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    columnGap: spacing.xs,
     marginTop: -spacing.sm,
   },
   legalLink: {
     minWidth: sizes.touchTarget,
+    paddingHorizontal: spacing.xs,
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
   },
+  legalPrefix: { paddingHorizontal: spacing.xs },
   underlined: { textDecorationLine: 'underline' },
 });

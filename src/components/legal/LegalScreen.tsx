@@ -47,7 +47,6 @@ export function PrivacyScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // Segments has its own gutter.
-  segments: { alignSelf: 'flex-start', marginHorizontal: -spacing.gutter },
+  segments: { alignSelf: 'flex-start', minWidth: 150 },
   section: { gap: spacing.sm },
 });

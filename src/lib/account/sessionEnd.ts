@@ -3,7 +3,8 @@ import type { Persister } from '@tanstack/react-query-persist-client';
 
 import { clearAccountFiles } from '@/src/lib/files/accountFiles';
 import { getAccountKeyPrefix } from '@/src/lib/model/storageKeys';
-import { showToast } from '@/src/lib/overlays/toasts';
+import { useDialogStore } from '@/src/lib/overlays/dialogs';
+import { dismissToast, showToast } from '@/src/lib/overlays/toasts';
 
 import { useSession } from './session';
 
@@ -20,6 +21,10 @@ async function clearAccountData(userId: string, persister: Persister): Promise<v
  * A session that the server ended keeps its data, so that the queue is sent when the same account returns.
  */
 export async function handleSessionEnd(userId: string, persister: Persister): Promise<void> {
+  // Overlays outlive the scope, and can name the account's maps.
+  useDialogStore.setState({ queue: [] });
+  dismissToast();
+
   const session = useSession.getState();
   if (session.isSignOutRequested) await clearAccountData(userId, persister);
   else if (session.userId === null)

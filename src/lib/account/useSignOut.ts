@@ -7,7 +7,7 @@ import { useSyncEngine, useSyncSummary } from '@/src/lib/mapSync/syncContext';
 import { revokeSessionsEndpoint } from '@/src/lib/model/api/account';
 import { formatCount } from '@/src/lib/model/text';
 import { confirmAction } from '@/src/lib/overlays/dialogs';
-import { dismissToast, showToast } from '@/src/lib/overlays/toasts';
+import { showToast } from '@/src/lib/overlays/toasts';
 
 import { FAILURE_MESSAGES } from './failures';
 import { useSession } from './session';
@@ -41,28 +41,30 @@ export function useSignOut({ everywhere, keepRoute }: SignOutOptions = {}): Acco
   const lossWarning = useLossWarning();
 
   async function signOut(): Promise<void> {
-    const message = lossWarning ?? SAFE_MESSAGE;
-    const isConfirmed = await confirmAction({
-      title: everywhere ? 'Sign out everywhere?' : 'Sign out?',
-      message: everywhere ? `${EVERYWHERE_MESSAGE} ${message}` : message,
-      confirmLabel: 'Sign out',
-      destructive: lossWarning !== null,
-    });
-    if (!isConfirmed) return;
     if (everywhere) await callFunction(revokeSessionsEndpoint, {});
-
     if (!keepRoute) {
       if (router.canDismiss()) router.dismissAll();
       router.replace('/');
     }
-    dismissToast();
     clearSignInProgress();
     await engine.stop();
     useSession.setState({ isSignOutRequested: true });
     await signOutOfFirebase();
   }
-
-  return useAccountAction(signOut, (failure) =>
+  const action = useAccountAction(signOut, (failure) =>
     showToast(`Couldn't sign out. ${FAILURE_MESSAGES[failure]}`, { tone: 'error' }),
   );
+
+  async function confirmSignOut(): Promise<void> {
+    const message = lossWarning ?? SAFE_MESSAGE;
+    const isConfirmed = await confirmAction({
+      title: everywhere ? 'Sign out everywhere?' : 'Sign out?',
+      message: everywhere ? `${EVERYWHERE_MESSAGE}\n\n${message}` : message,
+      confirmLabel: 'Sign out',
+      destructive: lossWarning !== null,
+    });
+    if (isConfirmed) action.run();
+  }
+
+  return { ...action, run: () => void confirmSignOut() };
 }

@@ -68,16 +68,21 @@ export async function createOldSessionState(admin, userId: string) {
   return storageState;
 }
 
+/** Unlike `times: 1`, this leaves interception on, because switching it off can stall requests in flight. */
+export function routeOnce(page: Page, url: string, handleRoute) {
+  let requestCount = 0;
+  return page.route(url, (route) => {
+    requestCount += 1;
+    return requestCount === 1 ? handleRoute(route) : route.fallback();
+  });
+}
+
 /** Lets the next call reach the server, and keeps its reply from the app until `deliver` is called. */
 export async function holdReply(page: Page, functionName: string) {
   let held;
-  await page.route(
-    `**/${functionName}`,
-    async (route) => {
-      held = { route, response: await route.fetch() };
-    },
-    { times: 1 },
-  );
+  await routeOnce(page, `**/${functionName}`, async (route) => {
+    held = { route, response: await route.fetch() };
+  });
   return {
     waitUntilHeld: () => expect.poll(() => held).toBeDefined(),
     deliver: () => held.route.fulfill({ response: held.response }),
@@ -86,7 +91,7 @@ export async function holdReply(page: Page, functionName: string) {
 
 /** Answers the next call with `json`, in the callable protocol's format, without involving the server. */
 export async function stubReply(page: Page, functionName: string, json: object) {
-  await page.route(`**/${functionName}`, (route) => route.fulfill({ json }), { times: 1 });
+  await routeOnce(page, `**/${functionName}`, (route) => route.fulfill({ json }));
 }
 
 /** The stored entries whose key ends with `keySuffix`, as one string. */
