@@ -16,7 +16,7 @@ export interface Viewport extends Size {
 }
 
 const CONTENT_PADDING = 16;
-const EDGE_SCROLL = { zoneSize: 44, maxPointsPerSecond: 640 } as const;
+const EDGE_SCROLL = { zoneSize: 32, maxPointsPerSecond: 640 } as const;
 
 export function clampScale(scale: number): number {
   'worklet';
@@ -79,7 +79,7 @@ export function getVisibleRect({ x, y, scale }: CameraState, viewport: Size): Re
   return getFrameRect({ x, y, width: viewport.width / scale, height: viewport.height / scale });
 }
 
-function getUncoveredSize({ width, height, insetTop, insetBottom }: Viewport): Size {
+export function getUncoveredSize({ width, height, insetTop, insetBottom }: Viewport): Size {
   return {
     width: Math.max(1, width - 2 * CONTENT_PADDING),
     height: Math.max(1, height - insetTop - insetBottom - 2 * CONTENT_PADDING),
@@ -115,5 +115,6 @@ export function getRevealingCamera(rect: Rect, camera: CameraState, viewport: Vi
   const slackY = Math.max(0, uncoveredSize.height / scale - frame.height) / 2;
   const x = Math.min(centered.x + slackX, Math.max(centered.x - slackX, camera.x));
   const y = Math.min(centered.y + slackY, Math.max(centered.y - slackY, camera.y));
-  return x === camera.x && y === camera.y && scale === camera.scale ? camera : { x, y, scale };
+  const isAlreadyVisible = scale === camera.scale && Math.hypot(x - camera.x, y - camera.y) < 1;
+  return isAlreadyVisible ? camera : { x, y, scale };
 }

@@ -3,17 +3,33 @@ import { getFrameRect, getRectFrame, uniteRects } from '@/src/lib/model/layout/g
 import { placeChild, type PlacedTopic } from '@/src/lib/model/layout/layoutNode';
 import type { MapLayout } from '@/src/lib/model/layout/mapLayout';
 
-import { clampScale, getCenteredCamera, getFitScale, getSizeAround, type Viewport } from './camera';
+import {
+  clampScale,
+  getCenteredCamera,
+  getFitScale,
+  getSizeAround,
+  getUncoveredSize,
+  type Viewport,
+} from './camera';
 import type { CameraState } from './canvasTypes';
 
-const MIN_LEGIBLE_SCALE = 0.7;
+const MIN_LEGIBLE_SCALE = 0.8;
 const MAX_FIT_SCALE = 1.25;
 const MAX_SLIDE_SCALE = 2;
 
-/** The top topic in the centre, with as much of the map as stays legible. */
+/**
+ * Shows as much of the map as stays legible. The top topic is in the centre, unless that would leave one side
+ * of the screen empty while the map runs off the other.
+ */
 export function getDefaultCamera(layout: MapLayout, viewport: Viewport): CameraState {
-  const fitScale = getFitScale(getSizeAround(layout.origin, getContentBounds(layout)), viewport);
-  return getCenteredCamera(layout.origin, Math.min(1, Math.max(MIN_LEGIBLE_SCALE, fitScale)), viewport);
+  const { origin } = layout;
+  const bounds = getContentBounds(layout);
+  const size = { width: bounds.right - bounds.left, height: getSizeAround(origin, bounds).height };
+  const scale = Math.min(1, Math.max(MIN_LEGIBLE_SCALE, getFitScale(size, viewport)));
+  const halfWidth = getUncoveredSize(viewport).width / 2 / scale;
+  const alignedXs = [bounds.left + halfWidth, bounds.right - halfWidth];
+  const x = Math.min(Math.max(...alignedXs), Math.max(Math.min(...alignedXs), origin.x));
+  return getCenteredCamera({ x, y: origin.y }, scale, viewport);
 }
 
 export function getFitCamera(layout: MapLayout, viewport: Viewport): CameraState {

@@ -22,12 +22,13 @@ export function createBranchPath(start: Point, end: Point): string {
   return `${move}Q${startControl} ${trunk}Q${endSegment}`;
 }
 
-export function createCurvePath({ start, control, end }: ConnectionCurve): string {
-  return `M${formatPoint(start.x, start.y)}Q${formatPoint(control.x, control.y)} ${formatPoint(end.x, end.y)}`;
+export function createCurvePath({ start, startControl, endControl, end }: ConnectionCurve): string {
+  const points = [startControl, endControl, end].map(({ x, y }) => formatPoint(x, y));
+  return `M${formatPoint(start.x, start.y)}C${points.join(' ')}`;
 }
 
-export function createArrowheadPath({ control, end }: ConnectionCurve): string {
-  const direction = Math.atan2(control.y - end.y, control.x - end.x);
+export function createArrowheadPath({ endControl, end }: ConnectionCurve): string {
+  const direction = Math.atan2(endControl.y - end.y, endControl.x - end.x);
   const formatCorner = (angle: number): string =>
     formatPoint(end.x + Math.cos(angle) * ARROWHEAD_LENGTH, end.y + Math.sin(angle) * ARROWHEAD_LENGTH);
   const tip = formatPoint(end.x, end.y);

@@ -1,7 +1,8 @@
 import { APP_URL, AUTH_URL, FIREBASE_OPTIONS } from '@/dev/addresses';
+import type { AdminClient } from '@/dev/adminClient';
 
 /** Signs `userId` in on the Auth emulator with a custom token, as the app does after a code check. */
-export async function createSessionTokens(admin, userId: string) {
+export async function createSessionTokens(admin: AdminClient, userId: string) {
   const url = `${AUTH_URL}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=${FIREBASE_OPTIONS.apiKey}`;
   const response = await fetch(url, {
     method: 'POST',
@@ -13,7 +14,7 @@ export async function createSessionTokens(admin, userId: string) {
 }
 
 /** Browser storage of a signed-in user, so that tests of other features skip the sign-in screens. */
-export async function createSignedInStorageState(admin, userId: string) {
+export async function createSignedInStorageState(admin: AdminClient, userId: string, origin = APP_URL) {
   const { apiKey } = FIREBASE_OPTIONS;
   const stsTokenManager = await createSessionTokens(admin, userId);
   const user = {
@@ -25,5 +26,5 @@ export async function createSignedInStorageState(admin, userId: string) {
     apiKey,
   };
   const localStorage = [{ name: `firebase:authUser:${apiKey}:[DEFAULT]`, value: JSON.stringify(user) }];
-  return { cookies: [], origins: [{ origin: APP_URL, localStorage }] };
+  return { cookies: [], origins: [{ origin, localStorage }] };
 }

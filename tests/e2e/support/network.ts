@@ -5,8 +5,9 @@ import { BACKEND_HOST } from '@/dev/addresses';
 const sessionsByPage = new WeakMap<Page, Promise<CDPSession>>();
 
 export function getCdpSession(page: Page) {
-  if (!sessionsByPage.has(page)) sessionsByPage.set(page, page.context().newCDPSession(page));
-  return sessionsByPage.get(page);
+  const session = sessionsByPage.get(page) ?? page.context().newCDPSession(page);
+  sessionsByPage.set(page, session);
+  return session;
 }
 
 export async function setNavigatorOnline(page: Page, isOnline: boolean) {

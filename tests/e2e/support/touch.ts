@@ -28,8 +28,8 @@ export async function moveFingers(page: Page, from: Point[], to: Point[]) {
   for (let step = 1; step <= MOVE_STEP_COUNT; step += 1) {
     const progress = step / MOVE_STEP_COUNT;
     const points = from.map(({ x, y }, index) => ({
-      x: x + (to[index].x - x) * progress,
-      y: y + (to[index].y - y) * progress,
+      x: x + ((to[index]?.x ?? x) - x) * progress,
+      y: y + ((to[index]?.y ?? y) - y) * progress,
     }));
     await dispatchTouch(page, 'touchMove', points);
     await page.waitForTimeout(FRAME_MS);
@@ -73,7 +73,7 @@ export async function longPressAndDrag(page: Page, from: Point, to: Point) {
 }
 
 export async function pinchFingers(page: Page, center: Point, fromDistance: number, toDistance: number) {
-  const getFingers = (distance) =>
+  const getFingers = (distance: number) =>
     [-1, 1].map((sign) => ({ x: center.x + (sign * distance) / 2, y: center.y }));
   await dispatchTouch(page, 'touchStart', getFingers(fromDistance));
   await moveFingers(page, getFingers(fromDistance), getFingers(toDistance));

@@ -17,25 +17,31 @@ import { wrapText } from './wrapText';
 export const CONNECTION_LABEL = { lineHeight: 16, paddingX: 8, paddingY: 2, maxTextWidth: 150 } as const;
 export const ARROWHEAD_LENGTH = 9;
 const ENDPOINT_GAP = 3;
-const BEND = { ratio: 0.35, min: 70, max: 180 } as const;
+const BEND = { ratio: 0.25, min: 44, max: 130 } as const;
+/** A cubic curve reaches this share of the distance by which both control points are offset. */
+const APEX_BEND_RATIO = 0.75;
 const SAMPLE_SPACING = 6;
 
-/** A quadratic Bézier curve between the edges of two topics. */
+/** A cubic Bézier curve between the edges of two topics. */
 export interface ConnectionCurve {
   connection: Connection;
   start: Point;
-  control: Point;
+  startControl: Point;
+  endControl: Point;
   end: Point;
   label: { frame: Frame; lines: string[]; fontScale: number } | null;
   bounds: Rect;
 }
 
-type Curve = Pick<ConnectionCurve, 'start' | 'control' | 'end'>;
+type Curve = Pick<ConnectionCurve, 'start' | 'startControl' | 'endControl' | 'end'>;
 
-function getCurvePoint({ start, control, end }: Curve, progress: number): Point {
+function getCurvePoint({ start, startControl, endControl, end }: Curve, progress: number): Point {
   const remainder = 1 - progress;
   const interpolate = (axis: keyof Point): number =>
-    remainder ** 2 * start[axis] + 2 * remainder * progress * control[axis] + progress ** 2 * end[axis];
+    remainder ** 3 * start[axis] +
+    3 * remainder ** 2 * progress * startControl[axis] +
+    3 * remainder * progress ** 2 * endControl[axis] +
+    progress ** 3 * end[axis];
   return { x: interpolate('x'), y: interpolate('y') };
 }
 
@@ -64,9 +70,10 @@ function routeBesideColumn(from: PlacedTopic, to: PlacedTopic, labelWidth: numbe
   });
   const start = getOuterPoint(from, to);
   const end = getOuterPoint(to, from);
-  const bend = Math.max(getBend(getDistance(start, end)), labelWidth + ARROWHEAD_LENGTH);
-  const outerX = sign * Math.max(sign * start.x, sign * end.x);
-  return { start, control: { x: outerX + sign * bend, y: (start.y + end.y) / 2 }, end };
+  const labelBend = (labelWidth / 2 + ARROWHEAD_LENGTH) / APEX_BEND_RATIO;
+  const bend = Math.max(getBend(getDistance(start, end)), labelBend);
+  const x = sign * (Math.max(sign * start.x, sign * end.x) + bend);
+  return { start, startControl: { x, y: start.y }, endControl: { x, y: end.y }, end };
 }
 
 /** An arc that bends away from `origin`, where the map is densest. */
@@ -76,8 +83,18 @@ function routeAsArc(from: PlacedTopic, to: PlacedTopic, origin: Point): Curve {
   const normal = { x: (to.y - from.y) / distance, y: (from.x - to.x) / distance };
   const pointsOutward = normal.x * (middle.x - origin.x) + normal.y * (middle.y - origin.y) >= 0;
   const bend = getBend(distance) * (pointsOutward ? 1 : -1);
-  const control = { x: middle.x + normal.x * bend, y: middle.y + normal.y * bend };
-  return { start: getEdgePoint(from, control), control, end: getEdgePoint(to, control) };
+  const getControl = (progress: number): Point => ({
+    x: from.x + (to.x - from.x) * progress + normal.x * bend,
+    y: from.y + (to.y - from.y) * progress + normal.y * bend,
+  });
+  const startControl = getControl(1 / 4);
+  const endControl = getControl(3 / 4);
+  return {
+    start: getEdgePoint(from, startControl),
+    startControl,
+    endControl,
+    end: getEdgePoint(to, endControl),
+  };
 }
 
 /** Undefined when either topic is hidden. */
@@ -95,7 +112,10 @@ function getConnectionCurve(layout: MapLayout, connection: Connection): Connecti
   const isSameColumn = Math.abs(from.x - to.x) < (from.width + to.width) / 2;
   const curve = isSameColumn ? routeBesideColumn(from, to, width) : routeAsArc(from, to, layout.origin);
   const frame = { ...getCurvePoint(curve, 0.5), width, height };
-  const hull = uniteRects(getBoundingRect(curve.start, curve.end), getBoundingRect(curve.control));
+  const hull = uniteRects(
+    getBoundingRect(curve.start, curve.end),
+    getBoundingRect(curve.startControl, curve.endControl),
+  );
   return {
     connection,
     ...curve,
@@ -111,7 +131,9 @@ export function getConnectionCurves(layout: MapLayout): ConnectionCurve[] {
 }
 
 export function getDistanceToCurve(point: Point, curve: Curve): number {
-  const maxLength = getDistance(curve.start, curve.control) + getDistance(curve.control, curve.end);
+  const { start, startControl, endControl, end } = curve;
+  const maxLength =
+    getDistance(start, startControl) + getDistance(startControl, endControl) + getDistance(endControl, end);
   const sampleCount = Math.ceil(maxLength / SAMPLE_SPACING) + 1;
   let distance = Infinity;
   for (let index = 0; index <= sampleCount; index += 1) {

@@ -4,8 +4,8 @@ import { measureText } from './textWidth';
 import { BADGE_FONT, type TopicBox } from './topicBox';
 
 const LEVEL_GAP = 32;
-export const SIBLING_GAP = 14;
-const MAIN_BRANCH_GAP = 26;
+export const SIBLING_GAP = 16;
+const MAIN_BRANCH_GAP = 30;
 const FOLD_TOGGLE = { gap: 5, height: 20, paddingX: 7 } as const;
 
 /** A topic's cached layout. The inherited Rect bounds its visible branch, relative to the topic's centre. */

@@ -47,6 +47,8 @@ const MIN_TEXT_WIDTH = 22;
 const SPARE_WIDTH_FACTOR = 1.02;
 /** Keeps a topic narrower than a phone at any font scale. */
 const MAX_SCALED_TEXT_WIDTH = 280;
+/** Width over height of the root's text. A narrow root leaves a phone's width to the branches. */
+const ROOT_TEXT_ASPECT_RATIO = 4;
 const NO_BADGES: readonly PlacedBadge[] = [];
 
 export interface TopicContent {
@@ -95,10 +97,20 @@ function placeBadges(badges: readonly BadgeContent[], rowLeft: number): PlacedBa
   });
 }
 
+function getWrapWidth(label: string, metrics: TopicMetrics, fontScale: number): number {
+  const maxWidth = Math.min(metrics.maxTextWidth, MAX_SCALED_TEXT_WIDTH / fontScale);
+  if (metrics !== ROOT_METRICS) return maxWidth;
+  const compactWidth = Math.sqrt(
+    measureText(label, metrics.font) * metrics.lineHeight * ROOT_TEXT_ASPECT_RATIO,
+  );
+  const wordWidths = label.split(/\s/).map((word) => Math.ceil(measureText(word, metrics.font)) + 1);
+  return Math.min(maxWidth, Math.max(compactWidth, ...wordWidths));
+}
+
 export function measureTopicBox(content: TopicContent, metrics: TopicMetrics, fontScale: number): TopicBox {
   const { text, icon, checkbox, badges } = content;
-  const maxTextWidth = Math.min(metrics.maxTextWidth, MAX_SCALED_TEXT_WIDTH / fontScale);
-  const wrapped = wrapText(getTopicLabel(text).trim(), metrics.font, maxTextWidth);
+  const label = getTopicLabel(text).trim();
+  const wrapped = wrapText(label, metrics.font, getWrapWidth(label, metrics, fontScale));
   const textWidth = Math.max(MIN_TEXT_WIDTH, Math.ceil(wrapped.width * SPARE_WIDTH_FACTOR));
   const leadingWidth = (checkbox ? LEADING_SLOT.width : 0) + (icon ? LEADING_SLOT.width : 0);
   let badgeRowWidth = 0;
