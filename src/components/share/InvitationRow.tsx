@@ -29,7 +29,8 @@ export function InvitationRow({
   const resendInvitation = (): void => resend.mutate({ mapId, email });
   return (
     <ListRow
-      title={email}
+      // The zero-width space makes a long address wrap before its domain.
+      title={email.replace('@', '\u200B@')}
       aria-label={`Resend the invitation to ${email}`}
       disabled={isBusy}
       onPress={resendInvitation}

@@ -37,7 +37,7 @@ export function InvitationScreen(): ReactElement {
       {state.phase === 'other-account' && <OtherAccountState />}
       {state.phase === 'unavailable' && (
         <EmptyState
-          headline="This invitation is no longer open"
+          headline={'This invitation is\nno longer open'}
           accentSuffix="no longer open"
           message="It was cancelled, or the map was deleted. Ask the map's owner to invite you again."
           action={MY_MAPS_ACTION}
@@ -45,7 +45,7 @@ export function InvitationScreen(): ReactElement {
       )}
       {state.phase === 'failed' && (
         <EmptyState
-          headline="Couldn't open your invitation"
+          headline={"Couldn't open\nyour invitation"}
           accentSuffix="your invitation"
           message={state.message}
           action={{ label: 'Try again', onPress: retry }}

@@ -12,7 +12,7 @@ import { showMenu, type MenuItem } from '@/src/lib/overlays/dialogs';
 
 const ROLE_MENU_DETAILS: Record<MemberRole, Pick<MenuItem, 'icon' | 'caption'>> = {
   editor: { icon: 'create-outline', caption: 'Edits the map and can be given tasks' },
-  viewer: { icon: 'eye-outline', caption: 'Reads and presents, with no open tasks' },
+  viewer: { icon: 'eye-outline', caption: 'Reads and presents. Open tasks are unassigned' },
 };
 
 export function RoleLabel({ role }: { role: Role }): ReactElement {
