@@ -1,5 +1,5 @@
 import { useProfile } from '@/src/lib/account/useProfile';
-import { useEditor, useSessionStatus } from '@/src/lib/editor/editorContext';
+import { useCanEdit, useEditor, useSessionStatus } from '@/src/lib/editor/editorContext';
 import { canEditContent } from '@/src/lib/model/mapInfo';
 import { getMemberColor } from '@/src/lib/model/people';
 import { useMembers } from '@/src/lib/sharing/useMembers';
@@ -14,7 +14,8 @@ export interface Assignee {
 
 /** The open map's owner and editors, the current user first. */
 export function useAssignees(): Assignee[] {
-  const { mapId, userId: currentUserId, canEdit } = useEditor();
+  const { mapId, userId: currentUserId } = useEditor();
+  const canEdit = useCanEdit();
   const memberIds = useSessionStatus(({ map }) => map?.memberIds) ?? [];
   const teammates = useMembers(mapId).filter(
     ({ userId, role }) => userId !== currentUserId && canEditContent(role),

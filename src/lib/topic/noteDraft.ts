@@ -26,9 +26,8 @@ function createLoadedState(storedNote: string): NoteDraftState {
 export class NoteDraft {
   readonly store: StoreApi<NoteDraftState>;
   private inputHtml = '';
-  /** The value of `inputHtml` that corresponds to `baseValue`. */
-  private savedInputHtml = '';
-  private hasUserInteracted = false;
+  /** The sanitised `inputHtml` that corresponds to `baseValue`. Null until the user interacts with the input. */
+  private savedHtml: string | null = null;
 
   constructor(
     private readonly editor: Editor,
@@ -40,30 +39,30 @@ export class NoteDraft {
 
   /** Must be called when the input gets a touch or the focus. */
   markInteraction(): void {
-    this.hasUserInteracted = true;
+    this.savedHtml ??= sanitizeNoteHtml(this.inputHtml);
   }
 
   /** While it loads, the input reports its own normalisation of the note, which is not an edit. */
   setInputHtml(html: string): void {
     if (html === this.inputHtml) return;
     this.inputHtml = html;
-    if (this.store.getState().status !== 'saved') return;
-    if (this.hasUserInteracted) this.store.setState({ status: 'unsaved' });
-    else this.savedInputHtml = html;
+    if (this.savedHtml !== null && this.store.getState().status === 'saved') {
+      this.store.setState({ status: 'unsaved' });
+    }
   }
 
   saveChanges = (): void => {
     const { editingRun, baseValue, status } = this.store.getState();
     if (status === 'saved') return;
     const note = sanitizeNoteHtml(this.inputHtml);
-    if (note === sanitizeNoteHtml(this.savedInputHtml)) {
+    if (note === this.savedHtml) {
       this.store.setState({ status: 'saved' });
     } else if (note.length > LIMITS.noteLength) {
       this.store.setState({ status: 'tooLong' });
     } else {
       const command = setTextField(this.editor.document, this.topicId, 'note', note, baseValue);
       if (!this.editor.execute(command, editingRun.id)) return;
-      this.savedInputHtml = this.inputHtml;
+      this.savedHtml = note;
       this.store.setState({ baseValue: note, status: 'saved' });
     }
   };
@@ -86,7 +85,6 @@ export class NoteDraft {
 
   private resetInput(): void {
     this.inputHtml = this.store.getState().editingRun.html;
-    this.savedInputHtml = this.inputHtml;
-    this.hasUserInteracted = false;
+    this.savedHtml = null;
   }
 }

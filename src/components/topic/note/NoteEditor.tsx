@@ -104,50 +104,53 @@ export function NoteEditor({ ref, topicId }: NoteEditorProps): ReactElement {
         onChangeSelection={handleSelectionChange}
         onLinkDetected={setDetectedLink}
       />
-      <View style={styles.footer}>
-        {status === 'tooLong' && (
-          <Notice
-            tone="danger"
-            icon="alert-circle-outline"
-            title={REFUSALS.noteTooLong.message}
-            message="Formatting counts too. Shorten it to save your changes."
-          />
-        )}
-        {isOutdated && isFocused && (
-          <Notice
-            icon="people-outline"
-            title="A teammate changed this note"
-            message="If you keep typing, their version goes to Recovered."
-            action={<Button label="Show" variant="outline" size="pill" onPress={showStoredNote} />}
-          />
-        )}
-        <ChipRow>
-          <NoteSaveStatus status={status} />
-          {selectedLink ? (
-            <>
-              <Chip
-                label="Open"
-                onPress={() => openLink(normalizeLink(selectedLink.url) ?? selectedLink.url)}
-              />
-              <Chip
-                label="Unlink"
-                onPress={() => inputRef.current?.removeLink(selectedLink.start, selectedLink.end)}
-              />
-            </>
-          ) : (
-            <FormatVariantChips formats={formats} onToggleFormat={toggleFormat} />
-          )}
-          {isFocused && (
-            <IconButton
-              icon="chevron-down"
-              label="Hide keyboard"
-              tone="secondary"
-              onPress={() => inputRef.current?.blur()}
+      {/* A browser would move the focus to a pressed button, which closes its keyboard. */}
+      <View onPointerDown={(event) => event.preventDefault()}>
+        <View style={styles.footer}>
+          {status === 'tooLong' && (
+            <Notice
+              tone="danger"
+              icon="alert-circle-outline"
+              title={REFUSALS.noteTooLong.message}
+              message="Formatting counts too. Shorten it to save your changes."
             />
           )}
-        </ChipRow>
-      </View>
-      <NoteToolbar formats={formats} onToggleFormat={toggleFormat} onEditLink={() => void editLink()} />
+          {isOutdated && isFocused && (
+            <Notice
+              icon="people-outline"
+              title="A teammate changed this note"
+              message="If you keep typing, their version goes to Recovered."
+              action={<Button label="Show" variant="outline" size="pill" onPress={showStoredNote} />}
+            />
+          )}
+          <ChipRow>
+            <NoteSaveStatus status={status} />
+            {selectedLink ? (
+              <>
+                <Chip
+                  label="Open"
+                  onPress={() => openLink(normalizeLink(selectedLink.url) ?? selectedLink.url)}
+                />
+                <Chip
+                  label="Unlink"
+                  onPress={() => inputRef.current?.removeLink(selectedLink.start, selectedLink.end)}
+                />
+              </>
+            ) : (
+              <FormatVariantChips formats={formats} onToggleFormat={toggleFormat} />
+            )}
+            {isFocused && (
+              <IconButton
+                icon="chevron-down"
+                label="Hide keyboard"
+                tone="secondary"
+                onPress={() => inputRef.current?.blur()}
+              />
+            )}
+          </ChipRow>
+        </View>
+        <NoteToolbar formats={formats} onToggleFormat={toggleFormat} onEditLink={() => void editLink()} />
+      </View>{' '}
     </View>
   );
 }

@@ -10,7 +10,8 @@ import {
 
 import { colors, spacing } from '@/constants/tokens';
 
-import { NOTE_HTML_STYLE, NOTE_TEXT_STYLE, wrapNoteHtml } from './noteStyles';
+import { NoteFrame } from './NoteFrame';
+import { NOTE_HTML_STYLE, NOTE_INPUT_LABEL, NOTE_TEXT_STYLE, wrapNoteHtml } from './noteStyles';
 
 /** The library's default also links words such as "node.js". */
 const AUTOLINK_PATTERN = /(https?:\/\/|www\.)[^\s"<>]*[^\s"<>.,;:!?)]/i;
@@ -49,25 +50,27 @@ export const NoteInput = memo(function NoteInput({
   onLinkDetected,
 }: NoteInputProps): ReactElement {
   return (
-    <EnrichedTextInput
-      ref={inputRef}
-      accessibilityLabel="Note text"
-      defaultValue={wrapNoteHtml(sanitizedHtml)}
-      placeholder="Write a note…"
-      placeholderTextColor={colors.textTertiary}
-      cursorColor={colors.accent}
-      selectionColor={colors.textSelection}
-      style={INPUT_STYLE}
-      htmlStyle={NOTE_HTML_STYLE}
-      linkRegex={AUTOLINK_PATTERN}
-      mentionIndicators={NO_MENTION_INDICATORS}
-      textShortcuts={TEXT_SHORTCUTS}
-      onFocus={() => onChangeFocus(true)}
-      onBlur={() => onChangeFocus(false)}
-      onChangeHtml={({ nativeEvent }) => onChangeHtml(nativeEvent.value)}
-      onChangeState={({ nativeEvent }) => onChangeFormats(nativeEvent)}
-      onChangeSelection={({ nativeEvent }) => onChangeSelection(nativeEvent)}
-      onLinkDetected={onLinkDetected}
-    />
+    <NoteFrame>
+      <EnrichedTextInput
+        ref={inputRef}
+        accessibilityLabel={NOTE_INPUT_LABEL}
+        defaultValue={wrapNoteHtml(sanitizedHtml)}
+        placeholder="Write a note…"
+        placeholderTextColor={colors.textTertiary}
+        cursorColor={colors.accent}
+        selectionColor={colors.textSelection}
+        style={INPUT_STYLE}
+        htmlStyle={NOTE_HTML_STYLE}
+        linkRegex={AUTOLINK_PATTERN}
+        mentionIndicators={NO_MENTION_INDICATORS}
+        textShortcuts={TEXT_SHORTCUTS}
+        onFocus={() => onChangeFocus(true)}
+        onBlur={() => onChangeFocus(false)}
+        onChangeHtml={({ nativeEvent }) => onChangeHtml(nativeEvent.value)}
+        onChangeState={({ nativeEvent }) => onChangeFormats(nativeEvent)}
+        onChangeSelection={({ nativeEvent }) => onChangeSelection(nativeEvent)}
+        onLinkDetected={onLinkDetected}
+      />
+    </NoteFrame>
   );
 });

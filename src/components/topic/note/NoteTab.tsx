@@ -9,6 +9,7 @@ import { openLink } from '@/src/lib/topic/openLink';
 
 import { TabScrollView } from '../TabScrollView';
 import { NoteEditor, type NoteEditorProps } from './NoteEditor';
+import { NoteFrame } from './NoteFrame';
 import { NOTE_HTML_STYLE, NOTE_TEXT_STYLE, wrapNoteHtml } from './noteStyles';
 
 function ReadOnlyNote({ topicId }: { topicId: string }): ReactElement {
@@ -23,15 +24,17 @@ function ReadOnlyNote({ topicId }: { topicId: string }): ReactElement {
           message="When an editor writes one, you can read it here."
         />
       ) : (
-        <EnrichedText
-          selectable
-          selectionColor={colors.textSelection}
-          style={NOTE_TEXT_STYLE}
-          htmlStyle={NOTE_HTML_STYLE}
-          onLinkPress={({ url }) => openLink(url)}
-        >
-          {wrapNoteHtml(sanitizedHtml)}
-        </EnrichedText>
+        <NoteFrame>
+          <EnrichedText
+            selectable
+            selectionColor={colors.textSelection}
+            style={NOTE_TEXT_STYLE}
+            htmlStyle={NOTE_HTML_STYLE}
+            onLinkPress={({ url }) => openLink(url)}
+          >
+            {wrapNoteHtml(sanitizedHtml)}
+          </EnrichedText>
+        </NoteFrame>
       )}
     </TabScrollView>
   );

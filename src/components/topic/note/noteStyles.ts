@@ -2,6 +2,8 @@ import type { HtmlStyle } from 'react-native-enriched-html';
 
 import { colors, radii, spacing, typography } from '@/constants/tokens';
 
+export const NOTE_INPUT_LABEL = 'Note text';
+
 export const NOTE_TEXT_STYLE = { ...typography.body, lineHeight: 26, color: colors.textPrimary } as const;
 
 export const NOTE_HTML_STYLE = {

@@ -18,9 +18,9 @@ export function TaskTab({ topicId }: { topicId: string }): ReactElement {
     <TabScrollView>
       {canEdit ? (
         <EmptyState
-          headline="Turn this idea into a task"
+          headline="Make it a task"
           accentSuffix="a task"
-          message="Give it a date, a priority and someone to do it."
+          message="Give this idea a date, a priority and someone to do it."
           action={{
             label: 'Add task',
             onPress: () => editor.execute(addTask(editor.document, topicId, editor.userId)),
