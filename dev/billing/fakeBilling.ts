@@ -14,7 +14,7 @@ function promptPaymentOutcome(): Promise<PaymentOutcome> {
       items: [
         { label: 'Pay and renew', icon: 'card-outline', onPress: () => resolve('renewing') },
         {
-          label: 'Pay, then cancel renewal',
+          label: 'Pay for one period only',
           icon: 'calendar-outline',
           onPress: () => resolve('single-period'),
         },

@@ -95,7 +95,21 @@ test('My Maps from empty to a map refused for the limit', async ({ admin, openAp
   await seedTitledMaps(admin.db, account, ['Garden', 'Reading list', 'Budget']);
   await setAirplaneMode(page, false);
   await expect(page.getByText('1 item in Recovered')).toBeVisible();
+  await expect(page.getByText('It waits under Recovered')).toBeHidden();
   await captureScreen(page, 'maps-recovered-notice');
+});
+
+test('My Maps with no connection and no stored list', async ({ admin, openApp }) => {
+  const page = await openApp(await seedAccount(admin));
+  await expect(page.getByText('No maps yet')).toBeVisible();
+  await setAirplaneMode(page, true);
+  await page.addInitScript(() => {
+    const cacheKeys = Object.keys(localStorage).filter((key) => key.endsWith('/queries'));
+    cacheKeys.forEach((key) => localStorage.removeItem(key));
+  });
+  await page.reload();
+  await expect(page.getByText("Can't load your maps")).toBeVisible();
+  await captureScreen(page, 'maps-unreachable');
 });
 
 test('Trash', async ({ admin, openApp }) => {

@@ -25,7 +25,7 @@ test('Plans on the trial, then on Pro with priority support', async ({ admin, op
   await captureScreen(page, 'plans-trial');
 
   await page.getByRole('button', { name: 'Upgrade to Pro' }).tap();
-  await tapDialogButton(page, 'Pay, then cancel renewal');
+  await tapDialogButton(page, 'Pay for one period only');
   await page.getByText('Yours until').scrollIntoViewIfNeeded();
   await captureScreen(page, 'plans-pro-cancelled');
 

@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '@/constants/tokens';
-import type { MapInfo } from '@/src/lib/model/mapInfo';
+import type { ListedMap } from '@/src/lib/maps/useMaps';
+import { useMapThumbnail } from '@/src/lib/maps/useMapThumbnail';
 
 import { AppText } from '../AppText';
 import { Divider } from '../Card';
@@ -14,27 +15,37 @@ import { MapThumbnail } from './MapThumbnail';
 const MIN_TEXT_WIDTH = 150;
 
 interface MapRowProps {
-  map: MapInfo;
+  map: ListedMap;
   caption: string;
+  /** Shortened before `caption` is. */
+  captionPrefix?: string;
   badge?: ReactNode;
   onPress: () => void;
   onMenu: () => void;
 }
 
 /** A row of My Maps or the Trash. */
-export function MapRow({ map, caption, badge, onPress, onMenu }: MapRowProps): ReactElement {
+export function MapRow({ map, caption, captionPrefix, badge, onPress, onMenu }: MapRowProps): ReactElement {
+  const thumbnail = useMapThumbnail(map);
   return (
     <View testID="map-row" style={styles.row}>
       <Touchable onPress={onPress} onLongPress={onMenu} style={styles.main}>
-        <MapThumbnail thumbnail={map.thumbnail} themeId={map.themeId} />
+        <MapThumbnail thumbnail={thumbnail} themeId={map.themeId} />
         <View style={styles.details}>
           <View style={styles.texts}>
             <AppText variant="rowTitle" numberOfLines={2}>
               {map.title}
             </AppText>
-            <AppText variant="caption" tone="secondary" numberOfLines={2}>
-              {caption}
-            </AppText>
+            <View style={styles.captionRow}>
+              {captionPrefix ? (
+                <AppText variant="caption" tone="secondary" numberOfLines={1} style={styles.captionPrefix}>
+                  {captionPrefix}
+                </AppText>
+              ) : null}
+              <AppText variant="caption" tone="secondary" style={styles.caption}>
+                {captionPrefix ? ` · ${caption}` : caption}
+              </AppText>
+            </View>
           </View>
           {badge}
         </View>
@@ -70,5 +81,8 @@ const styles = StyleSheet.create({
   },
   details: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
+  captionRow: { flexDirection: 'row' },
+  captionPrefix: { flexShrink: 1 },
+  caption: { flexShrink: 0, maxWidth: '100%' },
   separator: { paddingHorizontal: spacing.gutter },
 });

@@ -33,7 +33,7 @@ export function MyMapRow({ map, now, actions }: MyMapRowProps): ReactElement {
     ? ({ label: 'Delete', icon: 'trash-outline', onPress: () => actions.deleteMap(map) } as const)
     : ({ label: 'Leave', icon: 'exit-outline', onPress: () => actions.leaveMap(map) } as const);
   const editTime = formatEditTime(map.updatedAt, now);
-  const editCaption = isOwner ? `Edited ${editTime}` : `${map.ownerName} · ${editTime}`;
+  const editCaption = isOwner ? `Edited ${editTime}` : editTime;
 
   function showRowMenu(): void {
     showMenu({
@@ -68,6 +68,7 @@ export function MyMapRow({ map, now, actions }: MyMapRowProps): ReactElement {
       <MapRow
         map={map}
         caption={map.isPending ? 'Waiting to sync' : editCaption}
+        captionPrefix={isOwner ? undefined : map.ownerName}
         badge={<Badge label={ROLE_LABELS[role]} variant={isOwner ? 'accent' : 'neutral'} />}
         onPress={() => router.navigate(`/map/${map.id}`)}
         onMenu={showRowMenu}

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useNavigation } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
@@ -7,7 +8,7 @@ import { spacing } from '@/constants/tokens';
 import { useUserId } from '@/src/lib/account/session';
 import { useCreateMap } from '@/src/lib/maps/useCreateMap';
 import { useMapActions } from '@/src/lib/maps/useMapActions';
-import { useMaps } from '@/src/lib/maps/useMaps';
+import { useMaps, useServerMaps } from '@/src/lib/maps/useMaps';
 import { useMapSortOrder } from '@/src/lib/maps/useMapSortOrder';
 import { searchMaps, sortMaps } from '@/src/lib/model/mapList';
 import { SEARCH_DEBOUNCE_MS } from '@/src/lib/model/text';
@@ -17,16 +18,19 @@ import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { Screen, useTabBarClearance } from '../Screen';
 import { SearchField } from '../SearchField';
+import { SkeletonRows } from '../SkeletonRows';
 import { OfflineBanner } from '../sync/OfflineBanner';
+import { EmptyMapList } from './EmptyMapList';
 import { MapListControls } from './MapListControls';
-import { MapListPlaceholder } from './MapListPlaceholder';
 import { MapRowSeparator } from './MapRow';
 import { MyMapRow } from './MyMapRow';
 import { RecoveredNotice } from './RecoveredNotice';
 
 export function MyMapsScreen(): ReactElement {
   const userId = useUserId();
+  const navigation = useNavigation();
   const maps = useMaps();
+  const { data: serverMaps, status } = useServerMaps();
   const createMap = useCreateMap();
   const actions = useMapActions();
   const now = useServerMinute();
@@ -37,7 +41,12 @@ export function MyMapsScreen(): ReactElement {
   const sortedMaps = useMemo(() => sortMaps(maps, sortOrder), [maps, sortOrder]);
   const shownMaps = useMemo(() => searchMaps(sortedMaps, query, userId), [sortedMaps, query, userId]);
 
-  const createEmptyMap = (): void => void createMap();
+  function createEmptyMap(): void {
+    // The second tap of a double tap can arrive after the editor has been pushed.
+    if (navigation.isFocused()) void createMap();
+  }
+
+  const isLoading = !serverMaps && status === 'connecting';
   const isEmpty = maps.length === 0;
   const notices = (
     <>
@@ -51,13 +60,24 @@ export function MyMapsScreen(): ReactElement {
       title="My Maps"
       scrollable={isEmpty}
       headerAction={
-        <Button label="New map" icon="add" variant="outline" size="pill" onPress={createEmptyMap} />
+        <Button
+          label="New map"
+          icon="add"
+          variant="outline"
+          size="pill"
+          disabled={isLoading}
+          onPress={createEmptyMap}
+        />
       }
     >
       {isEmpty ? (
         <>
           {notices}
-          <MapListPlaceholder onCreate={createEmptyMap} />
+          {isLoading ? (
+            <SkeletonRows label="Loading your maps" />
+          ) : (
+            <EmptyMapList isUnreachable={!serverMaps} onCreate={createEmptyMap} />
+          )}
         </>
       ) : (
         <FlashList

@@ -15,7 +15,7 @@ export function RecoveredNotice(): ReactElement | null {
       icon="time-outline"
       tone="warning"
       title={`${formatCount(recoveredCount, 'item')} in Recovered`}
-      message="We kept work that couldn't be saved."
+      message="Unsaved work, kept for you."
       action={
         <Button
           label="Review"

@@ -80,6 +80,26 @@ export function useMapActions(): MapActions {
     return copyId !== null;
   }
 
+  /** Runs a request that ends this user's access to `map`, unless it would get their unsent edits refused. */
+  async function endMapAccess(
+    map: MapInfo,
+    progressMessage: string,
+    sendRequest: () => Promise<unknown>,
+  ): Promise<boolean> {
+    if (engine.getPendingPatches().has(map.id)) {
+      showToast('This map has changes waiting to sync. Try again once they are saved.', { tone: 'error' });
+      return false;
+    }
+    showToast(progressMessage);
+    try {
+      await sendRequest();
+      return true;
+    } catch (error) {
+      showToast(describeCallError(error), { tone: 'error' });
+      return false;
+    }
+  }
+
   async function deleteMap(map: MapInfo): Promise<boolean> {
     const isConfirmed = await confirmAction({
       title: 'Delete this map?',
@@ -88,20 +108,18 @@ export function useMapActions(): MapActions {
       destructive: true,
     });
     if (!isConfirmed) return false;
-    try {
-      // Checked again, because the map can reach the server while the dialog is open.
-      if (isPendingMap(map)) {
-        await engine.discardMap(map.id);
-      } else {
-        showToast('Deleting…');
-        await callFunction(deleteMapEndpoint, { mapId: map.id });
-        showToast('Moved to the Trash.', { action: { label: 'Undo', onPress: () => void restoreMap(map) } });
-      }
+    // Checked again, because the map can reach the server while the dialog is open.
+    if (isPendingMap(map)) {
+      await engine.discardMap(map.id);
       return true;
-    } catch (error) {
-      showToast(describeCallError(error), { tone: 'error' });
-      return false;
     }
+    const isDeleted = await endMapAccess(map, 'Deleting…', () =>
+      callFunction(deleteMapEndpoint, { mapId: map.id }),
+    );
+    if (isDeleted) {
+      showToast('Moved to the Trash.', { action: { label: 'Undo', onPress: () => void restoreMap(map) } });
+    }
+    return isDeleted;
   }
 
   async function leaveMap(map: MapInfo): Promise<boolean> {
@@ -112,15 +130,11 @@ export function useMapActions(): MapActions {
       destructive: true,
     });
     if (!isConfirmed) return false;
-    try {
-      showToast('Leaving…');
-      await callFunction(removeMemberEndpoint, { mapId: map.id, userId });
-      showToast('You left the map.');
-      return true;
-    } catch (error) {
-      showToast(describeCallError(error), { tone: 'error' });
-      return false;
-    }
+    const hasLeft = await endMapAccess(map, 'Leaving…', () =>
+      callFunction(removeMemberEndpoint, { mapId: map.id, userId }),
+    );
+    if (hasLeft) showToast('You left the map.');
+    return hasLeft;
   }
 
   return { renameMap, duplicateMap, deleteMap, leaveMap };
