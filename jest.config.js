@@ -22,6 +22,12 @@ function createNodeProject(displayName, directories) {
 /** @param {'ios' | 'android'} platform */
 function createNativeProject(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  const [transformer, babelOptions] = transform['\\.[jt]sx?$'];
+  // Jest cannot run import() in CommonJS tests.
+  const babelTransform = [
+    transformer,
+    { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] },
+  ];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -29,7 +35,7 @@ function createNativeProject(platform) {
     setupFiles: ['<rootDir>/tests/native/support/setup.ts'],
     moduleNameMapper,
     modulePathIgnorePatterns: ['<rootDir>/.build'],
-    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
     transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES}|${NATIVE_PACKAGES})`],
   };
 }

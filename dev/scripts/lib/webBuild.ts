@@ -4,15 +4,15 @@ import path from 'node:path';
 import express from 'express';
 
 import { LOOPBACK_HOST, PORTS } from '../../addresses';
-import { BUILD_DIRECTORY } from './paths';
+import { ROOT_DIRECTORY } from './paths';
 import { requireFreePort } from './prerequisites';
 import { runCommand } from './processes';
 
 /** Exports the dev entry as a release web bundle and serves it at APP_URL. */
 export async function serveWebBuild(): Promise<void> {
   await requireFreePort('app');
-  const outputDirectory = path.join(BUILD_DIRECTORY, 'web');
-  await runCommand(['expo', 'export', 'dev', '--platform', 'web', '--output-dir', outputDirectory]);
+  const outputDirectory = path.join(ROOT_DIRECTORY, 'dev/dist');
+  await runCommand(['expo', 'export', '--platform', 'web', '--output-dir', outputDirectory, 'dev']);
   const server = express()
     .use(express.static(outputDirectory))
     .use((_request, response) => response.sendFile('index.html', { root: outputDirectory }))

@@ -18,3 +18,4 @@ jest.mock('@react-native-documents/viewer', () => ({
   errorCodes: { UNABLE_TO_OPEN_FILE_TYPE: 'UNABLE_TO_OPEN_FILE_TYPE' },
   isErrorWithCode: (error) => error instanceof Error && 'code' in error,
 }));
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
