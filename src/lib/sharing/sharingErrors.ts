@@ -8,7 +8,9 @@ const MESSAGES_BY_REASON: Record<string, string> = {
   'rate-limited': `You can send ${INVITATION_LIMITS.mailsPerSenderPerDay} invitations a day, and the same one ${INVITATION_LIMITS.mailsPerInvitationPerDay} times. Try again tomorrow.`,
   'invitation-missing': 'That invitation has already been accepted or cancelled.',
   'member-missing': "They're no longer on this map.",
-} satisfies Partial<Record<SharingRefusalReason | 'rate-limited', string>>;
+  // Only the owner has sharing controls, so this means that the server does not have the map yet.
+  'permission-denied': "This map hasn't synced yet. Try again once it has.",
+} satisfies Partial<Record<SharingRefusalReason | 'rate-limited' | 'permission-denied', string>>;
 
 export function describeSharingError(error: unknown): string {
   return describeCallError(error, MESSAGES_BY_REASON);
