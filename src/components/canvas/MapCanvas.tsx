@@ -6,11 +6,11 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { getMapTheme } from '@/constants/mapThemes';
 import { zoomCamera } from '@/src/lib/canvas/camera';
 import type { MapCanvasProps } from '@/src/lib/canvas/canvasTypes';
+import { useBrowserInput } from '@/src/lib/canvas/useBrowserInput';
 import { readCamera, useCamera, writeCamera } from '@/src/lib/canvas/useCamera';
 import { useCameraController } from '@/src/lib/canvas/useCameraController';
 import { useCanvasGesture } from '@/src/lib/canvas/useCanvasGesture';
 import { useSceneStore } from '@/src/lib/canvas/useSceneStore';
-import { useWheel } from '@/src/lib/canvas/useWheel';
 import type { Size } from '@/src/lib/model/layout/geometry';
 
 import { canvasStyles } from './canvasStyles';
@@ -35,7 +35,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   useCameraController(props, store, camera, viewport);
   const { gesture, touchController, dragPointer } = useCanvasGesture(props, store, camera, size);
 
-  useWheel(viewRef, ({ pointer, panDelta, zoomFactor }) => {
+  useBrowserInput(viewRef, ({ pointer, panDelta, zoomFactor }) => {
     if (!isInteractive) return;
     const { x, y, scale } = zoomCamera(readCamera(camera), zoomFactor, pointer, size);
     writeCamera(camera, { x: x + panDelta.x / scale, y: y + panDelta.y / scale, scale });

@@ -1,7 +1,7 @@
 import { motion } from '@/constants/tokens';
-import { getFrameRect } from '@/src/lib/model/layout/geometry';
+import { getBoundingRect, getFrameRect } from '@/src/lib/model/layout/geometry';
 
-import { getRevealingCamera } from './camera';
+import { getRevealingCamera, type Viewport } from './camera';
 import { getFitCamera, getSlideCamera, getTopicCamera } from './cameraTargets';
 import type { CameraState, Direction, MapCanvasHandle } from './canvasTypes';
 import { findNeighborId } from './neighbors';
@@ -38,6 +38,16 @@ export class CameraController implements MapCanvasHandle {
     const destination = this.getDestination();
     const target = getRevealingCamera(getFrameRect(placed), destination, this.store.settings.viewport);
     if (target !== destination) this.animateTo(target);
+  }
+
+  /** After a rotation or when a sheet opens, reveals the topic again if it was visible in `previousViewport`. */
+  keepTopicVisible(topicId: string, previousViewport: Viewport): void {
+    const placed = this.store.layout.getPlacedTopic(topicId);
+    if (!placed) return;
+    const destination = this.getDestination();
+    const wasVisible =
+      getRevealingCamera(getBoundingRect(placed), destination, previousViewport) === destination;
+    if (wasVisible) this.revealTopic(topicId);
   }
 
   getNeighborId(topicId: string, direction: Direction): string | null {

@@ -9,6 +9,7 @@ import {
   getFitScale,
   getSizeAround,
   getUncoveredSize,
+  getVisibleRect,
   type Viewport,
 } from './camera';
 import type { CameraState } from './canvasTypes';
@@ -21,7 +22,7 @@ const MAX_SLIDE_SCALE = 2;
  * Shows as much of the map as stays legible. The top topic is in the centre, unless that would leave one side
  * of the screen empty while the map runs off the other.
  */
-export function getDefaultCamera(layout: MapLayout, viewport: Viewport): CameraState {
+function getDefaultCamera(layout: MapLayout, viewport: Viewport): CameraState {
   const { origin } = layout;
   const bounds = getContentBounds(layout);
   const size = { width: bounds.right - bounds.left, height: getSizeAround(origin, bounds).height };
@@ -30,6 +31,18 @@ export function getDefaultCamera(layout: MapLayout, viewport: Viewport): CameraS
   const alignedXs = [bounds.left + halfWidth, bounds.right - halfWidth];
   const x = Math.min(Math.max(...alignedXs), Math.max(Math.min(...alignedXs), origin.x));
   return getCenteredCamera({ x, y: origin.y }, scale, viewport);
+}
+
+/** A saved camera is dropped when the map has changed so much that it would show nothing. */
+export function getInitialCamera(
+  layout: MapLayout,
+  viewport: Viewport,
+  savedCamera?: CameraState,
+): CameraState {
+  if (!savedCamera) return getDefaultCamera(layout, viewport);
+  const isLoading = layout.getTopTopic() === undefined;
+  const showsTopics = layout.findTopics(getVisibleRect(savedCamera, viewport)).length > 0;
+  return isLoading || showsTopics ? savedCamera : getDefaultCamera(layout, viewport);
 }
 
 export function getFitCamera(layout: MapLayout, viewport: Viewport): CameraState {

@@ -1,25 +1,31 @@
 import type { MapTheme } from '@/constants/mapThemes';
 import { getConnectionCurves, type ConnectionCurve } from '@/src/lib/model/layout/connectionCurve';
 import { getContentBounds } from '@/src/lib/model/layout/contentBounds';
-import { getDistance, inflateRect, type Point, type Rect } from '@/src/lib/model/layout/geometry';
+import {
+  containsRect,
+  getDistance,
+  inflateRect,
+  sortByDistance,
+  type Rect,
+} from '@/src/lib/model/layout/geometry';
 import type { PlacedTopic } from '@/src/lib/model/layout/layoutNode';
 import { MapLayout, type LayoutOptions } from '@/src/lib/model/layout/mapLayout';
 import type { MapDocument } from '@/src/lib/model/mapDocument';
 
-import { clampScale, getVisibleRect, type Viewport } from './camera';
-import { getDefaultCamera } from './cameraTargets';
+import { getVisibleRect, type Viewport } from './camera';
+import { getInitialCamera } from './cameraTargets';
 import type { CameraState } from './canvasTypes';
 import { anchorLayout } from './layoutAnchor';
+import { deferMounts, MOUNT_BUDGETS } from './mountBudget';
 import { buildScene, getRenderScale, type Scene } from './scene';
 
 /** Screen points that are drawn beyond each edge of the viewport. */
 export const SCENE_MARGIN = 160;
-/** The most topics that one frame mounts. */
-export const MOUNT_BUDGETS = { zooming: 0, panning: 4, resting: 12, editing: 60 } as const;
-const REBUILD_DISTANCE = SCENE_MARGIN / 2;
-const REBUILD_SCALE_RATIO = 1.2;
-/** Below this scale text is unreadable in motion, so a pan draws new topics as boxes. */
-const MIN_PANNING_MOUNT_SCALE = 0.5;
+/** The scene is rebuilt when less of its margin than this is left, or when it is enlarged by this ratio. */
+const MIN_REMAINING_MARGIN = 60;
+const MAX_ENLARGEMENT = 1.4;
+/** Below this scale text is unreadable in motion, so new topics stay boxes until the camera settles. */
+const MIN_MOVING_MOUNT_SCALE = 0.5;
 const SETTLE_DELAY_MS = 120;
 
 export interface SceneSettings {
@@ -30,17 +36,10 @@ export interface SceneSettings {
   spotlightTopicId: string | null;
 }
 
-export interface SceneSnapshot {
+interface SceneSnapshot {
   scene: Scene;
   /** Follows the camera's scale only once the camera has settled. */
   renderScale: number;
-}
-
-function sortByDistance(topics: readonly PlacedTopic[], point: Point): PlacedTopic[] {
-  return topics
-    .map((placed) => ({ placed, distance: getDistance(placed, point) }))
-    .sort((first, second) => first.distance - second.distance)
-    .map(({ placed }) => placed);
 }
 
 /** Keeps the scene around the camera up to date with the document, spreading mounts over frames. */
@@ -48,10 +47,12 @@ export class SceneStore {
   readonly layout: MapLayout;
   /** The JavaScript thread's copy of the camera. */
   camera: CameraState;
-  private snapshot: SceneSnapshot;
   private curves: ConnectionCurve[];
+  /** The snapshot's scene before any of its topics were deferred. */
+  private completeScene: Scene;
+  private snapshot: SceneSnapshot;
   private revision: number;
-  private motion: 'resting' | 'panning' | 'zooming' = 'resting';
+  private isMoving = false;
   private isPinching = false;
   private preferredAnchor: PlacedTopic | undefined;
   private frameRequest: number | undefined;
@@ -62,14 +63,15 @@ export class SceneStore {
   constructor(
     document: MapDocument,
     public settings: SceneSettings,
-    initialCamera?: CameraState,
+    savedCamera?: CameraState,
   ) {
     this.layout = new MapLayout(document, settings.layoutOptions);
     this.revision = document.revision;
     this.curves = getConnectionCurves(this.layout);
-    this.camera = this.chooseInitialCamera(initialCamera);
+    this.camera = getInitialCamera(this.layout, settings.viewport, savedCamera);
+    this.completeScene = this.buildCompleteScene();
     this.snapshot = {
-      scene: this.createScene([], MOUNT_BUDGETS.editing),
+      scene: deferMounts(this.completeScene, [], MOUNT_BUDGETS.editing, this.camera),
       renderScale: getRenderScale(this.camera.scale),
     };
   }
@@ -104,27 +106,26 @@ export class SceneStore {
 
   setSettings(settings: SceneSettings): void {
     const previous = this.settings;
-    if (previous.layoutOptions !== settings.layoutOptions) {
-      // The previous selection is the anchor, because the next one may not have been visible.
-      this.settings = { ...settings, selectedTopicId: previous.selectedTopicId };
-      this.layout.setOptions(settings.layoutOptions);
-      this.handleLayoutChange();
-    }
     this.settings = settings;
-    const { scene } = this.snapshot;
-    const isResized =
+    if (previous.layoutOptions !== settings.layoutOptions) {
+      this.layout.setOptions(settings.layoutOptions);
+      // The next selection may not have been visible before this change, so it cannot be the anchor.
+      this.handleLayoutChange(previous.selectedTopicId);
+    } else if (
       previous.viewport.width !== settings.viewport.width ||
-      previous.viewport.height !== settings.viewport.height;
-    if (isResized || scene.theme !== settings.theme || scene.spotlightTopicId !== settings.spotlightTopicId) {
-      this.publishScene(MOUNT_BUDGETS.editing);
+      previous.viewport.height !== settings.viewport.height ||
+      previous.theme !== settings.theme ||
+      previous.spotlightTopicId !== settings.spotlightTopicId
+    ) {
+      this.redrawScene();
     }
   }
 
   setCamera = (camera: CameraState): void => {
-    if (camera.scale !== this.camera.scale) this.motion = 'zooming';
-    else if (camera.x !== this.camera.x || camera.y !== this.camera.y) this.motion = 'panning';
-    else return;
+    if (camera.x === this.camera.x && camera.y === this.camera.y && camera.scale === this.camera.scale)
+      return;
     this.camera = camera;
+    this.isMoving = true;
     this.scheduleSettle();
     if (this.isSceneStale()) this.requestFrame();
   };
@@ -144,48 +145,46 @@ export class SceneStore {
     return getContentBounds(this.layout, this.curves);
   }
 
-  /** A saved camera is dropped when the map has changed so much that it would show nothing. */
-  private chooseInitialCamera(savedCamera: CameraState | undefined): CameraState {
-    const { viewport } = this.settings;
-    if (!savedCamera) return getDefaultCamera(this.layout, viewport);
-    const camera = { ...savedCamera, scale: clampScale(savedCamera.scale) };
-    const isUsable =
-      !this.layout.getTopTopic() || this.layout.findTopics(getVisibleRect(camera, viewport)).length > 0;
-    return isUsable ? camera : getDefaultCamera(this.layout, viewport);
-  }
-
-  private handleLayoutChange(): void {
-    const { topics, deferredTopics } = this.snapshot.scene;
+  private handleLayoutChange(selectedTopicId = this.settings.selectedTopicId): void {
+    const { topics } = this.completeScene;
     const previousOrigin = this.layout.origin;
     anchorLayout(this.layout, [
       ...(this.preferredAnchor ? [this.preferredAnchor] : []),
-      ...topics.filter(({ id }) => id === this.settings.selectedTopicId),
-      ...sortByDistance([...topics, ...deferredTopics], this.camera),
+      ...topics.filter(({ id }) => id === selectedTopicId),
+      ...sortByDistance(topics, this.camera),
     ]);
     this.revision = this.layout.document.revision;
     this.curves = getConnectionCurves(this.layout);
-    this.publishScene(this.isPinching ? MOUNT_BUDGETS.zooming : MOUNT_BUDGETS.editing);
+    this.redrawScene();
     if (getDistance(previousOrigin, this.layout.origin) > 0) this.scheduleSettle();
   }
 
-  private getMountBudget(): number {
-    const isTooFarOut = this.motion === 'panning' && this.camera.scale < MIN_PANNING_MOUNT_SCALE;
-    return this.isPinching || isTooFarOut ? 0 : MOUNT_BUDGETS[this.motion];
+  private getRegion(margin: number): Rect {
+    return inflateRect(getVisibleRect(this.camera, this.settings.viewport), margin / this.camera.scale);
+  }
+
+  private buildCompleteScene(): Scene {
+    const { theme, spotlightTopicId } = this.settings;
+    const region = this.getRegion(SCENE_MARGIN);
+    return buildScene(this.layout, {
+      region,
+      scale: this.camera.scale,
+      theme,
+      spotlightTopicId,
+      curves: this.curves,
+    });
   }
 
   private isSceneStale(): boolean {
-    const { region, scale } = this.snapshot.scene;
-    const required = inflateRect(
-      getVisibleRect(this.camera, this.settings.viewport),
-      (SCENE_MARGIN - REBUILD_DISTANCE) / this.camera.scale,
-    );
-    return (
-      this.camera.scale / scale > REBUILD_SCALE_RATIO ||
-      required.left < region.left ||
-      required.top < region.top ||
-      required.right > region.right ||
-      required.bottom > region.bottom
-    );
+    const enlargement = this.camera.scale / this.completeScene.scale;
+    const isScaleStale = this.isMoving ? enlargement > MAX_ENLARGEMENT : enlargement !== 1;
+    return isScaleStale || !containsRect(this.completeScene.region, this.getRegion(MIN_REMAINING_MARGIN));
+  }
+
+  private getFrameMountBudget(): number {
+    if (this.isPinching) return 0;
+    if (!this.isMoving) return MOUNT_BUDGETS.resting;
+    return this.camera.scale < MIN_MOVING_MOUNT_SCALE ? 0 : MOUNT_BUDGETS.moving;
   }
 
   private scheduleSettle(): void {
@@ -194,52 +193,38 @@ export class SceneStore {
   }
 
   private settleCamera(): void {
-    const { camera, layout } = this;
-    if (this.motion !== 'resting') this.requestFrame();
-    this.motion = 'resting';
+    const { x, y, scale } = this.camera;
+    const { origin } = this.layout;
+    if (this.isMoving) this.requestFrame();
+    this.isMoving = false;
     this.preferredAnchor = undefined;
     this.scheduleDeferredMounts();
-    this.onCameraSettle?.({
-      x: camera.x - layout.origin.x,
-      y: camera.y - layout.origin.y,
-      scale: camera.scale,
-    });
+    this.onCameraSettle?.({ x: x - origin.x, y: y - origin.y, scale });
   }
 
   private scheduleDeferredMounts(): void {
-    if (this.snapshot.scene.deferredTopics.length > 0 && this.getMountBudget() > 0) this.requestFrame();
+    if (this.snapshot.scene.deferredTopics.length > 0 && this.getFrameMountBudget() > 0) this.requestFrame();
   }
 
   private requestFrame(): void {
     this.frameRequest ??= requestAnimationFrame(() => {
       this.frameRequest = undefined;
-      this.publishScene(this.getMountBudget());
+      if (this.isSceneStale()) this.completeScene = this.buildCompleteScene();
+      this.publishScene(this.getFrameMountBudget());
     });
+  }
+
+  private redrawScene(): void {
+    this.completeScene = this.buildCompleteScene();
+    this.publishScene(this.isPinching ? 0 : MOUNT_BUDGETS.editing);
   }
 
   private publishScene(mountBudget: number): void {
     this.snapshot = {
-      scene: this.createScene(this.snapshot.scene.topics, mountBudget),
-      renderScale: this.motion === 'resting' ? getRenderScale(this.camera.scale) : this.snapshot.renderScale,
+      scene: deferMounts(this.completeScene, this.snapshot.scene.topics, mountBudget, this.camera),
+      renderScale: this.isMoving ? this.snapshot.renderScale : getRenderScale(this.camera.scale),
     };
     this.scheduleDeferredMounts();
     this.listeners.forEach((listener) => listener());
-  }
-
-  /** Mounts at most `mountBudget` topics beyond `mountedTopics`, nearest to the centre first. */
-  private createScene(mountedTopics: readonly PlacedTopic[], mountBudget: number): Scene {
-    const { camera, curves } = this;
-    const { viewport, theme, spotlightTopicId } = this.settings;
-    const region = inflateRect(getVisibleRect(camera, viewport), SCENE_MARGIN / camera.scale);
-    const scene = buildScene(this.layout, { region, scale: camera.scale, theme, spotlightTopicId, curves });
-    const mountedIds = new Set(mountedTopics.map(({ id }) => id));
-    const newTopics = scene.topics.filter(({ id }) => !mountedIds.has(id));
-    if (newTopics.length <= mountBudget) return scene;
-    const deferredTopics = new Set(sortByDistance(newTopics, camera).slice(mountBudget));
-    return {
-      ...scene,
-      topics: scene.topics.filter((placed) => !deferredTopics.has(placed)),
-      deferredTopics: [...deferredTopics],
-    };
   }
 }

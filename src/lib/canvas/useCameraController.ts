@@ -8,7 +8,7 @@ import { animateCamera, type SharedCamera } from './useCamera';
 
 /** Exposes the canvas handle, and follows the focus, the selection and the topic being typed. */
 export function useCameraController(
-  { ref, focusTopicId = null, selectedTopicId, draft }: MapCanvasProps,
+  { ref, focusTopicId = null, selectedTopicId, draft, initialCamera }: MapCanvasProps,
   store: SceneStore,
   camera: SharedCamera,
   viewport: Viewport,
@@ -27,10 +27,21 @@ export function useCameraController(
     previousFocusId.current = focusTopicId;
   }, [controller, focusTopicId]);
 
-  // The width changes on rotation, which can leave the selection outside the viewport.
+  // A restored camera takes precedence over the selection that was restored with it.
+  const revealedTopicId = useRef(initialCamera ? selectedTopicId : undefined);
   useLayoutEffect(() => {
-    if (selectedTopicId) controller.revealTopic(selectedTopicId);
-  }, [controller, selectedTopicId, viewport.width]);
+    if (selectedTopicId && selectedTopicId !== revealedTopicId.current)
+      controller.revealTopic(selectedTopicId);
+    revealedTopicId.current = selectedTopicId;
+  }, [controller, selectedTopicId]);
+
+  const previousViewport = useRef(viewport);
+  useLayoutEffect(() => {
+    if (selectedTopicId && viewport !== previousViewport.current) {
+      controller.keepTopicVisible(selectedTopicId, previousViewport.current);
+    }
+    previousViewport.current = viewport;
+  }, [controller, selectedTopicId, viewport]);
 
   useLayoutEffect(() => {
     if (draft) controller.revealTopic(draft.topicId);

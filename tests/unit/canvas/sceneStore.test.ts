@@ -1,5 +1,6 @@
 import { getVisibleRect } from '@/src/lib/canvas/camera';
-import { MOUNT_BUDGETS, SCENE_MARGIN } from '@/src/lib/canvas/sceneStore';
+import { MOUNT_BUDGETS } from '@/src/lib/canvas/mountBudget';
+import { SCENE_MARGIN } from '@/src/lib/canvas/sceneStore';
 import { addTopic } from '@/src/lib/model/commands/insertBranch';
 import { moveTopic } from '@/src/lib/model/commands/moveTopic';
 import { getRectFrame } from '@/src/lib/model/layout/geometry';
@@ -59,7 +60,7 @@ describe('mounting', () => {
     const store = createTestStore(createLargeDocument());
     moveCameraTo(store, 'A50');
     jest.advanceTimersByTime(FRAME_MS);
-    expect(getMountedIds(store)).toHaveLength(MOUNT_BUDGETS.panning);
+    expect(getMountedIds(store)).toHaveLength(MOUNT_BUDGETS.moving);
   });
 
   test('a pinch mounts nothing, and draws new topics as boxes', () => {

@@ -57,6 +57,15 @@ export function doRectsIntersect(first: Rect, second: Rect): boolean {
   );
 }
 
+export function containsRect(outer: Rect, inner: Rect): boolean {
+  return (
+    outer.left <= inner.left &&
+    outer.top <= inner.top &&
+    outer.right >= inner.right &&
+    outer.bottom >= inner.bottom
+  );
+}
+
 export function getDistance(first: Point, second: Point): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
 }
@@ -85,4 +94,11 @@ export function findNearest<Item>(
     }
   }
   return nearestItem;
+}
+
+export function sortByDistance<Item extends Point>(items: readonly Item[], point: Point): Item[] {
+  return items
+    .map((item) => ({ item, distance: getDistance(item, point) }))
+    .sort((first, second) => first.distance - second.distance)
+    .map(({ item }) => item);
 }

@@ -19,7 +19,12 @@ function readWheelInput(event: WheelEvent, element: HTMLElement): WheelInput {
   return { pointer, panDelta: { x: 0, y: 0 }, zoomFactor: Math.exp(-zoomDelta * ZOOM_PER_POINT) };
 }
 
-export function useWheel(viewRef: RefObject<View | null>, onWheel: (input: WheelInput) => void): void {
+/** Stops the mouse events that browsers emulate after a tap, which would land on whatever the tap opened. */
+function preventEmulatedClick(event: TouchEvent): void {
+  if (event.cancelable) event.preventDefault();
+}
+
+export function useBrowserInput(viewRef: RefObject<View | null>, onWheel: (input: WheelInput) => void): void {
   const reportWheel = useEffectEvent(onWheel);
   useEffect(() => {
     const element = viewRef.current;
@@ -30,6 +35,10 @@ export function useWheel(viewRef: RefObject<View | null>, onWheel: (input: Wheel
     };
     // React's own wheel listener is passive, so it cannot stop the browser from zooming the page.
     element.addEventListener('wheel', handleWheel, { passive: false });
-    return () => element.removeEventListener('wheel', handleWheel);
+    element.addEventListener('touchend', preventEmulatedClick);
+    return () => {
+      element.removeEventListener('wheel', handleWheel);
+      element.removeEventListener('touchend', preventEmulatedClick);
+    };
   }, [viewRef]);
 }

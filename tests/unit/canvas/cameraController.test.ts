@@ -1,0 +1,64 @@
+import { CameraController } from '@/src/lib/canvas/cameraController';
+import { createTestDocument } from '@/tests/support/branchData';
+import {
+  createTestStore,
+  getScreenPoint,
+  installFakeFrames,
+  PHONE_VIEWPORT,
+} from '@/tests/support/sceneStore';
+
+const SCREEN_CENTER = { x: PHONE_VIEWPORT.width / 2, y: PHONE_VIEWPORT.height / 2 };
+
+function createController(fieldsByText = {}) {
+  const document = createTestDocument(
+    ['Root', '  Research', '    User interviews', '  Product', '    Onboarding flow'],
+    fieldsByText,
+  );
+  const store = createTestStore(document, { camera: null });
+  const startAnimation = jest.fn(store.setCamera);
+  return { store, startAnimation, controller: new CameraController(store, startAnimation) };
+}
+
+beforeEach(installFakeFrames);
+afterEach(() => jest.clearAllTimers());
+
+test('a two-sided map opens with the root in the centre', () => {
+  expect(getScreenPoint(createController().store, 'root')).toEqual(SCREEN_CENTER);
+});
+
+test('a one-sided map opens shifted, so that its branches are on screen', () => {
+  const { store } = createController({ Research: { side: 'right' }, Product: { side: 'right' } });
+  expect(getScreenPoint(store, 'root').x).toBeGreaterThan(0);
+  expect(getScreenPoint(store, 'Onboarding flow').x).toBeLessThan(PHONE_VIEWPORT.width);
+});
+
+test('Fit never zooms out past 0.25×', () => {
+  const { store, controller } = createController({ Product: { x: 9_000, y: 0 } });
+  controller.fitToContent();
+  expect(store.camera.scale).toBe(0.25);
+});
+
+test('revealing a topic does not interrupt an animation that is centring it', () => {
+  const { controller, startAnimation } = createController({ Product: { x: 9_000, y: 0 } });
+  startAnimation.mockImplementation(() => undefined);
+  controller.centerTopic('Product');
+  controller.revealTopic('Product');
+  expect(startAnimation).toHaveBeenCalledTimes(1);
+});
+
+describe('when a sheet opens', () => {
+  function openSheet(selectedTopicId) {
+    const canvas = createController({ Product: { x: 9_000, y: 0 } });
+    canvas.store.setSettings({ ...canvas.store.settings, viewport: { ...PHONE_VIEWPORT, insetBottom: 500 } });
+    canvas.controller.keepTopicVisible(selectedTopicId, PHONE_VIEWPORT);
+    return canvas;
+  }
+
+  test('a visible selection moves above it', () => {
+    expect(getScreenPoint(openSheet('root').store, 'root').y).toBeLessThan(PHONE_VIEWPORT.height - 500);
+  });
+
+  test('a selection that the user panned away from stays off screen', () => {
+    expect(openSheet('Product').startAnimation).not.toHaveBeenCalled();
+  });
+});
