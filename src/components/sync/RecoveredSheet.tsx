@@ -6,8 +6,11 @@ import { Sheet } from '@/src/components/Sheet';
 import { useEditor } from '@/src/lib/editor/editorContext';
 import { useDocumentScan } from '@/src/lib/editor/useDocumentScan';
 import { useRecoveredEdits } from '@/src/lib/mapSync/syncContext';
+import { findDeletedTexts } from '@/src/lib/model/commands/deletedTexts';
 import { findTextConflicts } from '@/src/lib/model/commands/textVersions';
+import type { Topic } from '@/src/lib/model/records';
 
+import { DeletedTextCard } from './DeletedTextCard';
 import { RecoveredEditCard } from './RecoveredEditCard';
 import { TextConflictCard } from './TextConflictCard';
 
@@ -20,9 +23,9 @@ interface RecoveredSheetProps {
 /** The open map's displaced text versions, and this user's edits to it that did not take effect. */
 export function RecoveredSheet({ topicId, onClose }: RecoveredSheetProps): ReactElement {
   const { document, mapId } = useEditor();
-  const conflicts = useDocumentScan(document, findTextConflicts).filter(
-    ({ topic }) => topicId === undefined || topic.id === topicId,
-  );
+  const isInScope = ({ topic }: { topic: Topic }): boolean => topicId === undefined || topic.id === topicId;
+  const conflicts = useDocumentScan(document, findTextConflicts).filter(isInScope);
+  const deletedTexts = useDocumentScan(document, findDeletedTexts).filter(isInScope);
   const edits = useRecoveredEdits().filter((edit) => topicId === undefined && edit.mapId === mapId);
   return (
     <Sheet title="Recovered" onClose={onClose}>
@@ -34,10 +37,13 @@ export function RecoveredSheet({ topicId, onClose }: RecoveredSheetProps): React
       {conflicts.map((conflict) => (
         <TextConflictCard key={conflict.key} conflict={conflict} />
       ))}
+      {deletedTexts.map((deletedText) => (
+        <DeletedTextCard key={deletedText.topic.id} deletedText={deletedText} />
+      ))}
       {edits.map((edit) => (
         <RecoveredEditCard key={edit.id} edit={edit} />
       ))}
-      {conflicts.length + edits.length === 0 && (
+      {conflicts.length + deletedTexts.length + edits.length === 0 && (
         <EmptyState
           headline="Nothing to recover"
           accentSuffix="recover"

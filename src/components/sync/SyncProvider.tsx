@@ -16,7 +16,7 @@ export function SyncProvider({ userId, children }: SyncProviderProps): ReactElem
 
   const plan = usePlanStatus()?.plan;
   useEffect(() => {
-    if (plan !== 'basic') void engine.retryOverLimitMaps();
+    if (plan !== 'basic') engine.retryOverLimitMaps();
   }, [engine, plan]);
 
   return <SyncContext value={engine}>{children}</SyncContext>;

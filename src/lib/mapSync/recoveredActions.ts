@@ -5,19 +5,13 @@ import type { MapInfo } from '@/src/lib/model/mapInfo';
 import { confirmAction } from '@/src/lib/overlays/dialogs';
 import { showToast } from '@/src/lib/overlays/toasts';
 import type { RecoveredEdit } from '@/src/lib/sync/recovered/recoveredStore';
-import { restoreEdit, type RestoreOutcome } from '@/src/lib/sync/recovered/restoreEdit';
+import { restoreEdit } from '@/src/lib/sync/recovered/restoreEdit';
 import type { SyncEngine } from '@/src/lib/sync/syncEngine';
 
-const RESTORE_MESSAGES: Record<RestoreOutcome, string> = {
-  restored: 'Changes restored',
-  'no-access': "You can't edit this map any more. Ask its owner for access, or copy your text.",
-  offline: 'Connect to the internet to restore these changes.',
-  obsolete: 'What you changed is no longer in the map.',
-};
-
 export async function restoreRecoveredEdit(engine: SyncEngine, edit: RecoveredEdit): Promise<void> {
-  const outcome = await restoreEdit(engine, edit, createId);
-  showToast(RESTORE_MESSAGES[outcome], { tone: outcome === 'restored' ? 'success' : 'error' });
+  const result = await restoreEdit(engine, edit, createId);
+  if (result.ok) showToast('Changes restored', { tone: 'success' });
+  else showToast(result.message, { tone: 'error' });
 }
 
 export async function discardRecoveredEdit(engine: SyncEngine, edit: RecoveredEdit): Promise<void> {

@@ -117,7 +117,7 @@ export class MapController {
   /** Retries at once whatever was backing off, and renews the listeners. */
   handleReconnect(): void {
     this.replica?.resubscribe();
-    void this.sender.retryNow();
+    this.sender.retryNow();
   }
 
   /** Stops showing the map. Its ops are dropped only if the server never had the map. */
@@ -165,7 +165,7 @@ export class MapController {
 
   private openReplica(): MapReplica {
     if (this.replica) return this.replica;
-    const replica = new MapReplica(this.context, this.queue, this.handleChange);
+    const replica = new MapReplica(this.context, this.queue, this.handleChange, this.host.submitChanges);
     this.replica = replica;
     Promise.all([this.host.started, this.closingReplica])
       .then(() => (this.isStopped ? undefined : replica.load()))

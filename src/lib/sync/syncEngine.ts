@@ -136,13 +136,13 @@ export class SyncEngine {
     this.reconciler.setMaps(maps);
     if (this.connection.isOffline) return;
     this.reconciler.scheduleRun();
-    void this.retryOverLimitMaps();
+    this.retryOverLimitMaps();
   }
 
   /** Call when the plan may allow another map. */
-  async retryOverLimitMaps(): Promise<void> {
-    for (const { queue, sender } of [...this.controllers.values()]) {
-      if (queue.isOverLimit) await sender.retryNow();
+  retryOverLimitMaps(): void {
+    for (const { queue, sender } of this.controllers.values()) {
+      if (queue.isOverLimit) sender.retryNow();
     }
   }
 
@@ -199,7 +199,7 @@ export class SyncEngine {
         controller.queue.mapTitle = mapTitle;
         controller.adoptOps(ops);
       }
-      if (rows.length > 0) this.controllers.forEach(({ sender }) => void sender.retryNow());
+      if (rows.length > 0) this.controllers.forEach(({ sender }) => sender.retryNow());
       await recovered.loadNewRows();
     };
     return this.storageScans.run(scanStorage).catch(reportError);
@@ -223,13 +223,11 @@ export class SyncEngine {
   }
 
   private handleChange(): void {
-    const summary = computeSyncSummary(
-      this.context,
-      [...this.controllers.values()],
-      this.connection.isOffline,
-    );
+    const controllers = [...this.controllers.values()];
+    const summary = computeSyncSummary(this.context, controllers, this.connection.isOffline);
     if (!areFieldsEqual(summary, this.summary)) this.summary = summary;
-    this.pendingPatches = undefined;
+    const isStillEmpty = this.pendingPatches?.size === 0 && controllers.every(({ queue }) => queue.isEmpty);
+    if (!isStillEmpty) this.pendingPatches = undefined;
     this.changes.emit();
   }
 }

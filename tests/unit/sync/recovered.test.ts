@@ -1,3 +1,4 @@
+import { findDeletedTexts, restoreDeletedText } from '@/src/lib/model/commands/deletedTexts';
 import { deleteBranch } from '@/src/lib/model/commands/editTopic';
 import { discardTextVersions, restoreTextVersion } from '@/src/lib/model/commands/textVersions';
 import { changeListPatch, createRecordPatch, updateRecordPatch } from '@/src/lib/model/patch';
@@ -89,10 +90,39 @@ describe('text typed into a topic that a teammate deleted', () => {
 
   test('is restored as a new topic', async () => {
     await sync.setOnline(editor, true);
-    expect(await restoreFirstEdit(editor)).toBe('restored');
+    expect(await restoreFirstEdit(editor)).toMatchObject({ ok: true });
     expect(await sync.readServerLines()).toEqual(['Plan', '  B', '  Agenda']);
     expect(editor.engine.getRecoveredEdits()).toEqual([]);
   });
+});
+
+describe('a deletion that reaches the server after a teammate typed into the topic', () => {
+  beforeEach(async () => {
+    editor.execute(deleteBranch(editor.document, 'A'));
+    typeText(owner, 'A', 'Agenda');
+    await sync.setOnline(editor, true);
+  });
+
+  test('keeps the text for its author', () => {
+    expect(findDeletedTexts(owner.document)).toMatchObject([{ topic: { text: 'Agenda', deleted: true } }]);
+  });
+
+  test('lets the author restore the text as a new topic', async () => {
+    owner.execute(
+      restoreDeletedText(owner.document, findDeletedTexts(owner.document)[0], sync.random.nextId),
+    );
+    await sync.runUntilIdle();
+    expect(await sync.readServerLines()).toEqual(['Plan', '  B', '  Agenda']);
+    expect(findDeletedTexts(editor.document)).toEqual([]);
+  });
+});
+
+test('deleting text that the deleter had seen keeps nothing', async () => {
+  typeText(owner, 'A', 'Agenda');
+  await sync.setOnline(editor, true);
+  editor.execute(deleteBranch(editor.document, 'A'));
+  await sync.runUntilIdle();
+  expect(findDeletedTexts(owner.document)).toEqual([]);
 });
 
 describe('one refused op', () => {
@@ -142,7 +172,7 @@ describe('edits of a member who was removed meanwhile', () => {
   });
 
   test('stay under Recovered when a restore fails', async () => {
-    expect(await restoreFirstEdit(editor)).toBe('no-access');
+    expect(await restoreFirstEdit(editor)).toMatchObject({ message: expect.stringContaining("can't edit") });
     expect(editor.engine.getRecoveredEdits()).toHaveLength(1);
   });
 
@@ -180,6 +210,16 @@ describe('a new map that the server refuses for the limit', () => {
     await sync.runUntilIdle();
     expect(await sync.readServerLines(mapId)).toEqual(['Trip', '  Tickets']);
     expect(editor.engine.getSummary().recoveredCount).toBe(0);
+  });
+
+  test('is created when room appears while a refusal is still on its way', async () => {
+    editor.faults.maxLatencyMs = 1;
+    editor.engine.retryOverLimitMaps();
+    await sync.backend.clock.advance(1);
+    sync.backend.mapLimit = 1;
+    editor.engine.retryOverLimitMaps();
+    await sync.runUntilIdle();
+    expect(await sync.backend.readMap(mapId)).toBeDefined();
   });
 
   test('is reported only once', async () => {

@@ -25,6 +25,8 @@ export class QueueSender {
   private maxBatchSize = MAX_COMMIT_WRITES;
   private failureCount = 0;
   private isSending = false;
+  /** Conditions changed during the request in flight, so its failure is retried at once. */
+  private isRetryRequested = false;
   private isStopped = false;
 
   constructor(
@@ -44,11 +46,12 @@ export class QueueSender {
     if (!this.retryTimer.isRunning && !this.queue.isOverLimit) void this.drainQueue();
   }
 
-  /** Resolves when the queue is empty or a request has failed. */
-  retryNow(): Promise<void> {
+  /** Skips the backoff, and also retries a map that is over the plan's limit. */
+  retryNow(): void {
+    this.isRetryRequested = true;
     this.failureCount = 0;
     this.retryTimer.cancel();
-    return this.drainQueue();
+    void this.drainQueue();
   }
 
   stop(): void {
@@ -61,6 +64,7 @@ export class QueueSender {
     this.isSending = true;
     try {
       for (let op = this.getNextOp(); op; op = this.getNextOp()) {
+        this.isRetryRequested = false;
         if (isMapCreation(op.change)) await this.sendCreation(op, op.change.fields.title);
         else await this.sendBatch(op.writerId);
         this.failureCount = 0;
@@ -78,13 +82,15 @@ export class QueueSender {
 
   private handleFailure(error: unknown): void {
     if (this.isStopped) return;
-    if (isServerError(error, 'map-limit')) {
-      this.markOverLimit();
-      return;
-    }
     if (!(error instanceof ServerError)) this.context.reportError(error);
-    this.retryTimer.restart(getBackoffDelayMs(this.failureCount));
-    this.failureCount += 1;
+    if (this.isRetryRequested) {
+      this.retryTimer.restart(0);
+    } else if (isServerError(error, 'map-limit')) {
+      this.markOverLimit();
+    } else {
+      this.retryTimer.restart(getBackoffDelayMs(this.failureCount));
+      this.failureCount += 1;
+    }
   }
 
   private markOverLimit(): void {

@@ -1,38 +1,30 @@
-import { allocateOrders } from '@/src/lib/model/commands/placement';
+import { acceptCommand, refuseCommand, type CommandResult } from '@/src/lib/model/commandResult';
+import { addReplacementTopic } from '@/src/lib/model/commands/deletedTexts';
 import type { IdGenerator } from '@/src/lib/model/ids';
 import type { MapDocument } from '@/src/lib/model/mapDocument';
 import { canEditContent } from '@/src/lib/model/mapInfo';
-import { createRecordPatch, type EntityPatch, type Patch } from '@/src/lib/model/patch';
-import { ROOT_TOPIC_ID, type TextField } from '@/src/lib/model/records';
+import type { EntityPatch, Patch } from '@/src/lib/model/patch';
+import type { TextField } from '@/src/lib/model/records';
 
 import { getTargetKey, isPatch, type Change } from '../queue/pendingOp';
 import { isSharedIdCreation } from '../queue/selectBatch';
 import type { SyncEngine } from '../syncEngine';
 import type { RecoveredEdit } from './recoveredStore';
 
-export type RestoreOutcome = 'restored' | 'no-access' | 'offline' | 'obsolete';
+const RESTORE_REFUSALS = {
+  noAccess: refuseCommand("You can't edit this map any more. Ask its owner for access, or copy your text."),
+  offline: refuseCommand('Connect to the internet to restore these changes.'),
+  obsolete: refuseCommand('These changes no longer apply to the map.'),
+};
 
 type TopicTexts = Record<TextField, string>;
 
-/** A deletion stands, so text that was typed into a deleted topic comes back as a new topic in its position. */
-function createReplacementTopic(
-  document: MapDocument,
-  deletedId: string,
-  texts: TopicTexts,
-  newId: string,
-): Patch {
-  const formerParentId = document.getRecord('topics', deletedId)?.parentId;
-  const parentId = formerParentId && document.getTopic(formerParentId) ? formerParentId : ROOT_TOPIC_ID;
-  const order = allocateOrders(document, { parentId }, 1).getOrder(0);
-  return createRecordPatch('topics', newId, { ...texts, parentId, order });
-}
-
 /** Repeats `changes` on the current `document`, without those that no longer apply. */
-export function createRestorePatches(
+function repeatChanges(
   document: MapDocument,
   changes: readonly Change[],
   generateId: IdGenerator,
-): Patch[] {
+): CommandResult {
   const patches: Patch[] = [];
   /** Records that `patches` create or undelete. */
   const addedKeys = new Set<string>();
@@ -55,10 +47,12 @@ export function createRestorePatches(
     if (addsRecord || updatesLiveRecord) patches.push(patch);
     else if (patch.entity === 'topics' && patch.replacedText) keepTexts(patch);
   }
-  textsByDeletedId.forEach((texts, id) =>
-    patches.push(createReplacementTopic(document, id, texts, generateId())),
-  );
-  return patches;
+  for (const [topicId, texts] of textsByDeletedId) {
+    const result = addReplacementTopic(document, topicId, texts, generateId);
+    if (!result.ok) return result;
+    patches.push(...result.patches);
+  }
+  return acceptCommand(patches);
 }
 
 /** Submits a recovered edit again, and removes it from Recovered once it is queued. */
@@ -66,19 +60,20 @@ export async function restoreEdit(
   engine: SyncEngine,
   edit: RecoveredEdit,
   generateId: IdGenerator,
-): Promise<RestoreOutcome> {
+): Promise<CommandResult> {
   const session = await engine.loadMap(edit.mapId);
   try {
     const { phase, role, isComplete } = session.getStatus();
-    if (phase !== 'denied' && !isComplete) return 'offline';
-    if (!canEditContent(role)) return 'no-access';
-    const patches = createRestorePatches(session.document, edit.changes, generateId);
+    if (phase !== 'denied' && !isComplete) return RESTORE_REFUSALS.offline;
+    if (!canEditContent(role)) return RESTORE_REFUSALS.noAccess;
+    const result = repeatChanges(session.document, edit.changes, generateId);
+    if (!result.ok) return result;
     const mapChanges = role === 'owner' ? edit.changes.filter((change) => change.entity === 'map') : [];
-    if (patches.length + mapChanges.length === 0) return 'obsolete';
+    if (result.patches.length + mapChanges.length === 0) return RESTORE_REFUSALS.obsolete;
     mapChanges.forEach(({ fields }) => session.updateMap(fields));
-    await engine.submitPatches(edit.mapId, patches);
+    await engine.submitPatches(edit.mapId, result.patches);
     await engine.discardRecoveredEdit(edit.id);
-    return 'restored';
+    return result;
   } finally {
     session.release();
   }

@@ -1,5 +1,6 @@
 import type { MapInfo, Role } from '@/src/lib/model/mapInfo';
-import type { Entity, MapRecord } from '@/src/lib/model/records';
+import type { Patch } from '@/src/lib/model/patch';
+import type { Entity, MapRecord, Topic } from '@/src/lib/model/records';
 
 import { getBackoffDelayMs } from '../backoff';
 import type { EngineContext } from '../engineContext';
@@ -11,6 +12,7 @@ import { ServerError } from '../syncServer';
 import { Timer } from '../timing';
 import { MapSubscription } from './mapSubscription';
 import { MapView } from './mapView';
+import { createUnseenTextPatches } from './unseenText';
 
 const SAVE_DELAY_MS = 1_000;
 
@@ -37,6 +39,7 @@ export class MapReplica {
     private readonly context: EngineContext,
     private readonly queue: OpQueue,
     private readonly onChange: () => void,
+    private readonly submitPatches: (patches: Patch[]) => void,
   ) {
     this.copy = new LocalCopy(context, queue.mapId);
     this.view = new MapView(this.copy, queue);
@@ -160,8 +163,19 @@ export class MapReplica {
     const changedRecords = records.filter(
       (record) => !areFieldsEqual(record, this.copy.records.getRecord(entity, record.id)),
     );
+    if (entity === 'topics') this.keepUnseenTexts(changedRecords as Topic[]);
     changedRecords.forEach((record) => this.copy.records.setRecord(entity, record));
     this.handleCopyChange(changedRecords.map(({ id }) => ({ entity, id })));
+  }
+
+  private keepUnseenTexts(serverTopics: Topic[]): void {
+    const patches = serverTopics.flatMap((serverTopic) => {
+      const shownTopic = this.view.document.getRecord('topics', serverTopic.id);
+      if (!shownTopic?.deleted) return [];
+      const ops = this.queue.getOps({ entity: 'topics', id: serverTopic.id });
+      return createUnseenTextPatches(shownTopic, serverTopic, ops, this.context.generateId);
+    });
+    if (patches.length > 0) this.submitPatches(patches);
   }
 
   private removePurgedRecords(entity: Entity, existingIds: ReadonlySet<string>): void {

@@ -25,6 +25,8 @@ export class LocalCopy {
   /** Null when the stored buckets do not correspond to those in memory, so that a save rewrites them all. */
   private generation: string | null = null;
   private releaseLock: ReleaseLock | null = null;
+  /** Stops saving until the map is next opened. Otherwise every edit would serialise the whole map in vain. */
+  private isOutOfSpace = false;
   private isClosed = false;
 
   constructor(
@@ -50,32 +52,13 @@ export class LocalCopy {
     });
   }
 
-  /** Writes the changed buckets and then the header, so that a watermark is never ahead of its records. */
   save(): Promise<void> {
     return this.operations.run(async () => {
-      if (!(await this.tryAcquireLock())) return;
-      const { copies, generateId } = this.context;
-      let rows = this.generation === null ? null : this.serializeChangedBuckets(this.generation);
-      if (this.generation === null || !rows?.every(([, json]) => json.length <= MAX_ROW_LENGTH)) {
-        await copies.removeCopy(this.mapId);
-        this.generation = generateId();
-        this.records.reassignRecords();
-        rows = this.serializeChangedBuckets(this.generation);
-      }
-      const header: CopyHeader = {
-        generation: this.generation,
-        bucketCount: this.records.bucketCount,
-        state: this.state,
-      };
-      const headerRow = serializeRow(getHeaderKey(this.mapId), header);
-      // Until the header is written, a failure leaves the stored buckets behind those in memory.
-      this.generation = null;
-      const { openedAt } = this.state;
-      const isWritten =
-        (await copies.writeWithEviction(rows, openedAt)) &&
-        (await copies.writeWithEviction([headerRow], openedAt));
-      if (isWritten) this.generation = header.generation;
-      else await copies.removeCopy(this.mapId);
+      if (this.isOutOfSpace || !(await this.tryAcquireLock())) return;
+      const rows = this.generation === null ? [] : this.serializeChangedBuckets(this.generation);
+      const hasOversizedRow = rows.some(([, json]) => json.length > MAX_ROW_LENGTH);
+      if (this.generation === null || hasOversizedRow) await this.rewriteAllBuckets();
+      else await this.writeBucketsAndHeader(this.generation, rows);
     });
   }
 
@@ -99,6 +82,26 @@ export class LocalCopy {
     if (this.isClosed) return false;
     this.releaseLock ??= await this.context.rows.tryLockRows(getCopyPrefix(this.mapId));
     return this.releaseLock !== null;
+  }
+
+  private async rewriteAllBuckets(): Promise<void> {
+    const { copies, generateId } = this.context;
+    await copies.removeCopy(this.mapId);
+    const generation = generateId();
+    this.records.reassignRecords();
+    await this.writeBucketsAndHeader(generation, this.serializeChangedBuckets(generation));
+    if (this.isOutOfSpace) await copies.removeCopy(this.mapId);
+  }
+
+  /** The header goes last, so that a stored watermark is never ahead of its records. */
+  private async writeBucketsAndHeader(generation: string, bucketRows: SerializedRow[]): Promise<void> {
+    const header: CopyHeader = { generation, bucketCount: this.records.bucketCount, state: this.state };
+    const headerRow = serializeRow(getHeaderKey(this.mapId), header);
+    const writeRows = (rows: SerializedRow[]): Promise<boolean> =>
+      this.context.copies.writeWithEviction(rows, this.state.openedAt);
+    this.generation = null;
+    if ((await writeRows(bucketRows)) && (await writeRows([headerRow]))) this.generation = generation;
+    else this.isOutOfSpace = true;
   }
 
   private getBucketKey(generation: string, index: number): string {

@@ -10,11 +10,12 @@ interface Bucket {
   index: number;
   entity: Entity;
   records: MapRecord[];
-  /** Length of the notes and links at the time their records were added. */
+  /** Length of the long text fields at the time their records were added. */
   textLength: number;
 }
 
 function getTextLength(record: MapRecord): number {
+  if ('value' in record) return record.value.length;
   return 'note' in record ? record.note.length + record.links.join('').length : 0;
 }
 

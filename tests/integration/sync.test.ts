@@ -1,0 +1,110 @@
+import { deleteApp } from 'firebase-admin/app';
+
+import { buildWriteStamp } from '@/functions/src/shared/maps';
+import { addTask } from '@/src/lib/model/commands/tasks';
+import { updateRecordPatch } from '@/src/lib/model/patch';
+import firestoreSampleV1 from '@/tests/fixtures/formats/firestore-v1.json';
+import { EmulatorBackend, runEmulatorSimulation } from '@/tests/simulation/emulatorBackend';
+import { Random } from '@/tests/simulation/random';
+import { SimulatedClient } from '@/tests/simulation/simulatedClient';
+import { connectAdmin } from '@/dev/adminClient';
+import { createBranchData } from '@/tests/support/branchData';
+import { expectSampleContent } from '@/tests/support/formatSamples';
+import { createWideLines, INITIAL_LINES } from '@/tests/unit/sync/syncFixture';
+
+const admin = connectAdmin();
+const backend = new EmulatorBackend(admin);
+const clients = [];
+
+afterAll(async () => {
+  clients.forEach((client) => client.crash());
+  await backend.close();
+  await deleteApp(admin.app);
+});
+
+async function loadMap(userId: string, mapId: string) {
+  const server = await backend.connectUser(userId);
+  const client = new SimulatedClient({
+    userId,
+    server,
+    baseClock: backend.clock,
+    random: new Random(clients.length),
+  });
+  clients.push(client);
+  client.launch();
+  return { engine: client.engine, session: await client.engine.loadMap(mapId) };
+}
+
+async function loadSeededMap(lines = INITIAL_LINES) {
+  const userId = await backend.createUser('Sam Reyes');
+  const mapId = await backend.seedMap(userId, createBranchData(lines));
+  return { userId, mapId, ...(await loadMap(userId, mapId)) };
+}
+
+test.each([{ version: 1, sample: firestoreSampleV1 }])(
+  'Firestore format $version opens',
+  async ({ sample }) => {
+    for (const [path, fields] of Object.entries(sample)) {
+      const entries = Object.entries(fields).map(([name, value]) => [
+        name,
+        name.endsWith('At') && value ? new Date(value) : value,
+      ]);
+      await admin.db.doc(path).set(Object.fromEntries(entries));
+    }
+    const { session } = await loadMap('owner', 'map1');
+    expect(session.getStatus()).toMatchObject({
+      role: 'owner',
+      map: { title: 'Plan', createdAt: Date.UTC(2026, 0, 1) },
+    });
+    expectSampleContent(session.document);
+  },
+);
+
+test('a first load pages through records that share one timestamp', async () => {
+  const { session } = await loadSeededMap(createWideLines(700));
+  expect(session.document.topicCount).toBe(700);
+});
+
+test("making a deleted task again keeps another client's fields", async () => {
+  const { userId, mapId, session } = await loadSeededMap();
+  const taskRef = admin.db.doc(`maps/${mapId}/tasks/root`);
+  await taskRef.set({
+    mapId,
+    topicId: 'root',
+    done: true,
+    priority: 1,
+    deleted: true,
+    effort: 5,
+    ...buildWriteStamp(userId),
+  });
+  session.submit(addTask(session.document, 'root', userId).patches);
+  await session.waitUntilSaved();
+  expect((await taskRef.get()).data()).toMatchObject({ deleted: false, done: false, effort: 5 });
+});
+
+test.each([
+  ['breaks a rule', updateRecordPatch('topics', 'root', { text: 'x'.repeat(501) })],
+  ['updates a missing document', updateRecordPatch('topics', 'missing', { collapsed: true })],
+  [
+    'types into a missing document',
+    { ...updateRecordPatch('topics', 'missing', { text: 'b' }), replacedText: { text: 'a' } },
+  ],
+])('an op that %s is set aside alone', async (_description, refusedPatch) => {
+  const { mapId, engine, session } = await loadSeededMap();
+  session.submit([
+    updateRecordPatch('topics', 'root', { icon: 'star' }),
+    refusedPatch,
+    updateRecordPatch('topics', 'root', { shape: 'line' }),
+  ]);
+  expect(await session.waitUntilSaved()).toBe(false);
+  expect((await admin.db.doc(`maps/${mapId}/topics/root`).get()).data()).toMatchObject({
+    icon: 'star',
+    shape: 'line',
+  });
+  expect(engine.getRecoveredEdits()).toMatchObject([{ reason: 'refused', changes: [refusedPatch] }]);
+});
+
+test('the simulation converges against the real rules and functions', async () => {
+  const { appliedOpCount } = await runEmulatorSimulation(admin, 1, 60);
+  expect(appliedOpCount).toBeGreaterThan(0);
+});
