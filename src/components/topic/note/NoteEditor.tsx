@@ -150,7 +150,7 @@ export function NoteEditor({ ref, topicId }: NoteEditorProps): ReactElement {
           </ChipRow>
         </View>
         <NoteToolbar formats={formats} onToggleFormat={toggleFormat} onEditLink={() => void editLink()} />
-      </View>{' '}
+      </View>
     </View>
   );
 }
