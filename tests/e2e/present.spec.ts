@@ -37,6 +37,7 @@ async function expectSlide(page, counter, text) {
 test('Acceptance 12: three swipes centre the fourth of four ordered slides', async ({ admin, openApp }) => {
   const { page } = await openSeededMap({ admin, openApp }, LINES, { fieldsByText: PICKED_SLIDES });
   await tapButtons(page, 'Map menu', 'Present');
+  await expectSlide(page, '1 of 4', 'Press');
   for (const counter of ['1 of 4', '2 of 4', '3 of 4']) {
     await expect(page.getByText(counter)).toBeVisible();
     await swipeFinger(page, { x: 320, y: 560 }, { x: 80, y: 560 });

@@ -19,7 +19,7 @@ const FORMATS = [
 export function ImportIntro({ onPickFile }: { onPickFile: () => void }): ReactElement {
   return (
     <>
-      <Headline text="Bring your maps with you" accentSuffix="with you" />
+      <Headline text="Bring your maps with&nbsp;you" accentSuffix="with you" />
       <AppText tone="secondary">
         Topics, notes, links and tasks come along. You see a preview before anything is created.
       </AppText>

@@ -39,7 +39,7 @@ export function ImportScreen(): ReactElement {
       {state.step === 'preview' && <ImportReview fileName={state.fileName} preview={state.preview} />}
       {state.step === 'failed' && (
         <View style={styles.failure}>
-          <Headline text="Couldn't import this file" accentSuffix="this file" />
+          <Headline text="Couldn't import this&nbsp;file" accentSuffix="this file" />
           <AppText role="alert" tone="secondary">
             {state.message}
           </AppText>

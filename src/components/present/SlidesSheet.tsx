@@ -38,7 +38,7 @@ export function SlidesSheet({ onClose }: { onClose: () => void }): ReactElement 
     <Button label="Use every topic instead" variant="link" size="compact" onPress={resetSlides} />
   ) : (
     <EmptyState
-      headline="Tell it in your own order"
+      headline="Tell it in your own&nbsp;order"
       accentSuffix="own order"
       message="For now every topic is a slide, branch by branch."
     >

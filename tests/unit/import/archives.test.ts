@@ -48,6 +48,25 @@ describe('Xmind', () => {
     expect(map).toMatchObject({ lines: ['One', '  Two'], changes: { sheet: 1 } });
   });
 
+  test("keeps a sheet's own name in the note of its central topic", async () => {
+    const { topics } = await importSheets(
+      { title: 'Sheet 1', rootTopic: {} },
+      { title: 'Budget', rootTopic: {} },
+    );
+    expect(topics.map(({ note }) => note)).toEqual([undefined, '<p>Budget</p>']);
+  });
+
+  test('keeps the formatting and links of a note stored as spans', async () => {
+    const spans = [
+      { text: 'See ', style: { properties: { 'fo:font-weight': 'bold' } } },
+      { href: 'https://example.com', spans: [{ text: 'this' }] },
+    ];
+    const { topics } = await importSheets({
+      rootTopic: { notes: { html: { content: { paragraphs: [{ spans }] } } } },
+    });
+    expect(topics[0].note).toBe('<p><b>See </b><a href="https://example.com">this</a></p>');
+  });
+
   test('reports a relationship whose end is gone', async () => {
     const map = await importSheets({
       rootTopic: { id: 'a' },

@@ -52,6 +52,8 @@ const blockArbitrary = fc
       '<p>%</p>',
       '<br>',
       '<h2>%</h2>',
+      '<blockquote><p>%</p><p>%</p></blockquote>',
+      '<codeblock><p>a &lt; *b*</p><p>```</p></codeblock>',
       '<ul><li>%</li><li>%</li></ul>',
       '<ol><li>%</li></ol>',
       '<ul data-type="checkbox"><li checked>%</li><li>%</li></ul>',

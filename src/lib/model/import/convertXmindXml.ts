@@ -31,7 +31,9 @@ function convertTopic(topic: XmlElement, styles: StylesById): XmindTopic {
       properties: { 'svg:fill': style.getAttribute('svg:fill'), 'fo:color': style.getAttribute('fo:color') },
     },
     image: topic.getChild('xhtml:img'),
-    boundaries: topic.getChildren('boundaries', 'boundary'),
+    boundaries: topic
+      .getChildren('boundaries', 'boundary')
+      .map((boundary) => ({ title: boundary.getChild('title')?.text })),
     extensions: topic.getChildren('extensions', 'extension').map((extension) => ({
       provider: extension.getAttribute('provider'),
       content: extension.getChild('content')?.children.map(({ name, text }) => ({ name, content: text })),
@@ -50,6 +52,7 @@ export function convertXmindXml(content: XmlElement, styles: XmlElement | undefi
   return content.getChildren('xmap-content', 'sheet').map((sheet) => {
     const rootTopic = sheet.getChild('topic');
     return {
+      title: sheet.getChild('title')?.text,
       rootTopic: rootTopic && convertTopic(rootTopic, stylesById),
       relationships: sheet.getChildren('relationships', 'relationship').map((relationship) => ({
         end1Id: relationship.getAttribute('end1'),

@@ -50,6 +50,13 @@ function readNoteParts(node: XmlElement): string[] {
   ];
 }
 
+function readLabels(node: XmlElement): string[] {
+  const attributes = node
+    .getChildren('attribute')
+    .map((attribute) => `${attribute.getAttribute('name') ?? ''}: ${attribute.getAttribute('value') ?? ''}`);
+  return [node.getAttribute('tags') ?? '', ...attributes].filter(Boolean);
+}
+
 function readTask(iconNames: string[]): BranchTask | undefined {
   if (!iconNames.some((name) => TASK_ICON.test(name))) return undefined;
   return { done: iconNames.includes('checked') || iconNames.includes('100%') };
@@ -105,11 +112,7 @@ class FreeMindReader {
       depth,
       links: [contentNode.getAttribute('link') ?? '', ...content.links],
       noteParts: readNoteParts(contentNode),
-      labels: contentNode
-        .getChildren('attribute')
-        .map(
-          (attribute) => `${attribute.getAttribute('name') ?? ''}: ${attribute.getAttribute('value') ?? ''}`,
-        ),
+      labels: readLabels(contentNode),
       task: readTask(iconNames),
       iconNames: iconNames.filter((name) => !TASK_ICON.test(name)),
       collapsed: node.getAttribute('folded') === 'true',

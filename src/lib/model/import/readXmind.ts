@@ -7,6 +7,7 @@ import { ImportError } from './importError';
 import { parseJson, parseWithSchema } from './json';
 import type { MapBuilder } from './mapBuilder';
 import { parseDueDate, parsePriority } from './taskFields';
+import { getXmindNoteHtml } from './xmindNote';
 import {
   xmindExtensionFieldsSchema,
   xmindSheetsSchema,
@@ -18,6 +19,8 @@ import { parseXml } from './xml';
 
 const TASK_MARKER_PREFIX = 'task-';
 const PARTIAL_PROGRESS_MARKER = /^task-(?!start|done)/;
+/** "Sheet 2" in any language. */
+const DEFAULT_SHEET_TITLE = /^\S+ \d{1,2}$/;
 
 function getExtensionFields(topic: XmindTopic, name: string): Record<string, unknown> | undefined {
   const extension = topic.extensions?.find(({ provider }) => provider === `org.xmind.ui.${name}`);
@@ -43,15 +46,20 @@ function readTask(topic: XmindTopic, markerIds: string[], changes: ChangeLog): B
   };
 }
 
-function readBranch(value: unknown, depth: number, builder: MapBuilder): void {
+/** Includes the titles of boundaries and of the sheet, which have no other place in a map. */
+function readLabels(topic: XmindTopic, sheetTitle: string): string[] {
+  const boundaryTitles = topic.boundaries?.map(({ title }) => title ?? '') ?? [];
+  const isSheetNamed = sheetTitle !== topic.title && !DEFAULT_SHEET_TITLE.test(sheetTitle);
+  return [isSheetNamed ? sheetTitle : '', ...(topic.labels ?? []), ...boundaryTitles].filter(Boolean);
+}
+
+function readBranch(value: unknown, depth: number, builder: MapBuilder, sheetTitle = ''): void {
   const { changes } = builder;
   const topic = parseWithSchema(xmindTopicSchema, value);
   const markerIds = topic.markers?.map(({ markerId }) => markerId ?? '') ?? [];
   const href = topic.href ?? '';
   const isAttachment = href.startsWith('xap:');
-  const noteParts = [
-    topic.notes?.realHTML?.content || convertTextToNoteHtml(topic.notes?.plain?.content ?? ''),
-  ];
+  const noteParts = [getXmindNoteHtml(topic)];
   const equation = getExtensionFields(topic, 'mathJax')?.content;
   if (typeof equation === 'string') {
     noteParts.push(convertTextToNoteHtml(equation));
@@ -66,7 +74,7 @@ function readBranch(value: unknown, depth: number, builder: MapBuilder): void {
     text: topic.title ?? '',
     noteParts,
     links: isAttachment ? [] : [href.replace(/^xmind:#/, '#')],
-    labels: topic.labels ?? [],
+    labels: readLabels(topic, sheetTitle),
     task: readTask(topic, markerIds, changes),
     iconNames: markerIds.filter((id) => !id.startsWith(TASK_MARKER_PREFIX)),
     collapsed: topic.branch === 'folded',
@@ -104,9 +112,10 @@ export async function readXmind(readEntry: ArchiveReader, builder: MapBuilder): 
 
   const sheets = await readSheets(readEntry, builder.changes);
   builder.changes.record('sheet', sheets.length - 1);
-  sheets.forEach(({ rootTopic, relationships }, index) => {
-    readBranch(rootTopic, index === 0 ? 0 : 1, builder);
-    for (const { end1Id, end2Id, title } of relationships ?? []) {
+  sheets.forEach((sheet, index) => {
+    const sheetTitle = sheets.length > 1 ? (sheet.title ?? '') : '';
+    readBranch(sheet.rootTopic, index === 0 ? 0 : 1, builder, sheetTitle);
+    for (const { end1Id, end2Id, title } of sheet.relationships ?? []) {
       builder.addConnection(end1Id ?? undefined, end2Id ?? undefined, title ?? '');
     }
   });

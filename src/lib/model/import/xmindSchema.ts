@@ -10,14 +10,16 @@ export const xmindTopicSchema = z.object({
   title: textSchema,
   href: textSchema,
   branch: textSchema,
-  notes: z.object({ plain: noteContentSchema, realHTML: noteContentSchema }).nullish(),
+  notes: z
+    .object({ plain: noteContentSchema, realHTML: noteContentSchema, html: z.unknown().optional() })
+    .nullish(),
   labels: z.union([z.array(z.string()), z.string().transform((label) => [label])]).nullish(),
   markers: z.array(z.object({ markerId: textSchema })).nullish(),
   style: z
     .object({ properties: z.object({ 'svg:fill': textSchema, 'fo:color': textSchema }).nullish() })
     .nullish(),
   image: z.unknown().optional(),
-  boundaries: listSchema,
+  boundaries: z.array(z.object({ title: textSchema })).nullish(),
   comments: listSchema,
   extensions: z.array(z.object({ provider: textSchema, content: z.unknown().optional() })).nullish(),
   /** By group: "attached", "detached", "summary" or "callout". */
@@ -26,6 +28,7 @@ export const xmindTopicSchema = z.object({
 
 export const xmindSheetsSchema = z.array(
   z.object({
+    title: textSchema,
     rootTopic: z.unknown(),
     relationships: z.array(z.object({ end1Id: textSchema, end2Id: textSchema, title: textSchema })).nullish(),
   }),
