@@ -126,6 +126,9 @@ export function Sheet({
             showsPreview && hasRoomForHeader ? window.height * PREVIEW_SHEET_HEIGHT_FRACTION : undefined
           }
           enablePanDownToClose
+          // Over-drag adds padding below the sheet, which lets a browser scroll the header out of view.
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           enableContentPanningGesture={false}
           topInset={topInset}
           handleComponent={SheetHeader}
@@ -135,7 +138,10 @@ export function Sheet({
           style={{ marginHorizontal }}
         >
           {isFullSize ? (
-            <View style={[styles.fullContent, { paddingBottom: bottomInset }]}>{children}</View>
+            // Until the sheet's first layout, an unbounded list would mount all its rows.
+            <View style={[styles.fullContent, { maxHeight: window.height, paddingBottom: bottomInset }]}>
+              {children}
+            </View>
           ) : (
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
               <View style={[styles.content, { paddingBottom: bottomInset + spacing.xl }]}>{children}</View>
