@@ -8,6 +8,7 @@ import { expect, test } from './support/fixtures';
 import { setAirplaneMode, setBackendReachable, setNavigatorOnline } from './support/network';
 import {
   addChildTopic,
+  closeFullStoragePage,
   createOverLimitMap,
   fillLocalStorage,
   getSyncChip,
@@ -180,9 +181,7 @@ test('a full disk is reported at once, and the edit still syncs', async ({
 
   await setAirplaneMode(page, false);
   await expectServerOutline(admin, mapId, ['Trip', '  Do']);
-  // Other caches report their own failed writes.
-  await page.close();
-  consoleErrors.splice(0, Infinity, ...consoleErrors.filter((error) => !error.includes('quota')));
+  await closeFullStoragePage(page, consoleErrors);
 });
 
 test('a map made offline and refused for the limit waits under Recovered until there is room', async ({

@@ -7,6 +7,7 @@ import { expect, test } from '@/tests/e2e/support/fixtures';
 import { setAirplaneMode } from '@/tests/e2e/support/network';
 import {
   addChildTopic,
+  closeFullStoragePage,
   createOverLimitMap,
   fillLocalStorage,
   getSyncChip,
@@ -22,10 +23,19 @@ import { captureScreen } from './support/captureScreen';
 async function openSharedMapOffline({ admin, openApp }) {
   const [owner, editor] = [await seedAccount(admin), await seedAccount(admin)];
   const content = createBranchData(['Launch', '  Ads', '  PR']);
-  const seededMap = await seedMap(admin.db, { owner, editors: [editor], content, title: 'Spring launch' });
-  const page = await openEditor(openApp, editor, seededMap.mapId);
-  await goOffline(page, seededMap.mapId);
-  return { ...seededMap, page, owner, editor };
+  const { mapId, topicIdsByText } = await seedMap(admin.db, {
+    owner,
+    editors: [editor],
+    content,
+    title: 'Spring launch',
+  });
+  const page = await openEditor(openApp, editor, mapId);
+  await goOffline(page, mapId);
+  const updateTopic = (text, fields) =>
+    admin.db
+      .doc(`maps/${mapId}/topics/${topicIdsByText[text]}`)
+      .update({ ...fields, ...buildWriteStamp(owner.userId) });
+  return { page, mapId, editor, updateTopic };
 }
 
 async function renameTopic(page, text: string, newText: string) {
@@ -37,7 +47,7 @@ async function renameTopic(page, text: string, newText: string) {
 }
 
 test('offline editing, and the Recovered sheet', async ({ admin, openApp }) => {
-  const { page, mapId, owner, topicIdsByText } = await openSharedMapOffline({ admin, openApp });
+  const { page, updateTopic } = await openSharedMapOffline({ admin, openApp });
   await captureScreen(page, 'sync-offline');
   await openRecoveredSheet(page);
   await captureScreen(page, 'recovered-sheet-empty');
@@ -46,10 +56,6 @@ test('offline editing, and the Recovered sheet', async ({ admin, openApp }) => {
   await renameTopic(page, 'PR', 'Press kit');
   await captureScreen(page, 'sync-waiting');
 
-  const updateTopic = (text, fields) =>
-    admin.db
-      .doc(`maps/${mapId}/topics/${topicIdsByText[text]}`)
-      .update({ ...fields, ...buildWriteStamp(owner.userId) });
   await updateTopic('Ads', { text: 'Podcast ads' });
   await updateTopic('PR', { deleted: true });
   await setAirplaneMode(page, false);
@@ -58,6 +64,16 @@ test('offline editing, and the Recovered sheet', async ({ admin, openApp }) => {
   await captureScreen(page, 'sync-two-versions');
   await expect(await openRecoveredSheet(page)).toContainText('Podcast ads');
   await captureScreen(page, 'recovered-sheet');
+});
+
+test('text that a deletion had not seen', async ({ admin, openApp }) => {
+  const { page, updateTopic } = await openSharedMapOffline({ admin, openApp });
+  await tapTopic(page, 'PR');
+  await tapButtons(page, 'Delete');
+  await updateTopic('PR', { text: 'Press kit', note: '<p>Send it by Friday.</p>' });
+  await setAirplaneMode(page, false);
+  await expect(await openRecoveredSheet(page)).toContainText('Send it by Friday.');
+  await captureScreen(page, 'recovered-sheet-deleted');
 });
 
 test('changes refused after losing access', async ({ admin, openApp }) => {
@@ -88,10 +104,11 @@ test('a map refused for the limit', async ({ admin, openApp }) => {
   await captureScreen(page, 'recovered-over-limit');
 });
 
-test('a full disk', async ({ admin, openApp }) => {
+test('a full disk', async ({ admin, openApp, consoleErrors }) => {
   const { page } = await openSharedMapOffline({ admin, openApp });
   await fillLocalStorage(page);
   await renameTopic(page, 'Ads', 'Radio ads');
   await expect(getSyncChip(page)).toContainText('Storage full');
   await captureScreen(page, 'sync-storage-full');
+  await closeFullStoragePage(page, consoleErrors);
 });

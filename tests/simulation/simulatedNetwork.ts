@@ -102,7 +102,8 @@ export class SimulatedNetwork {
       suspend: () => unsubscribe(),
     };
     this.subscriptions.add(subscription);
-    if (this.isOnline) subscription.resume();
+    // A stalled listener delivers nothing until the next reconnect.
+    if (this.isOnline && !random.nextBoolean(faults.stallRate)) subscription.resume();
     return removeListener;
   }
 

@@ -20,16 +20,16 @@ export class ChangeEmitter {
   emit(): void {
     [...this.listeners].forEach((listener) => listener());
   }
+}
 
-  /** Evaluates `condition` now and after every change. */
-  waitUntil(condition: () => boolean): Promise<void> {
-    if (condition()) return Promise.resolve();
-    return new Promise((resolve) => {
-      const unsubscribe = this.subscribe(() => {
-        if (!condition()) return;
-        unsubscribe();
-        resolve();
-      });
+/** Evaluates `condition` now and after every change that `subscribe` reports. */
+export function waitUntil(subscribe: ChangeEmitter['subscribe'], condition: () => boolean): Promise<void> {
+  if (condition()) return Promise.resolve();
+  return new Promise((resolve) => {
+    const unsubscribe = subscribe(() => {
+      if (!condition()) return;
+      unsubscribe();
+      resolve();
     });
-  }
+  });
 }

@@ -1,7 +1,7 @@
 import type { MapDocument } from '@/src/lib/model/mapDocument';
 import { createThumbnail } from '@/src/lib/model/thumbnail';
 
-import { ChangeEmitter } from './concurrency';
+import { ChangeEmitter, waitUntil } from './concurrency';
 import type { EngineContext } from './engineContext';
 import { areFieldsEqual } from './equality';
 import type { MapSession, MapSessionStatus } from './mapSessionTypes';
@@ -94,7 +94,7 @@ export class MapController {
 
   /** Resolves when the replica is as current as it can get: in sync, denied, offline or not yet created. */
   waitUntilLoaded(): Promise<void> {
-    return this.changes.waitUntil(() => {
+    return waitUntil(this.changes.subscribe, () => {
       const { replica, status, queue } = this;
       if (!replica?.isLoaded) return this.isStopped;
       return replica.hasCaughtUp || replica.isDenied || status.isOffline || queue.isCreationWaiting;
@@ -187,7 +187,7 @@ export class MapController {
   private async waitUntilSent(): Promise<boolean> {
     const lastOp = [...this.queue.waitingOps].at(-1);
     const isSent = (): boolean => !lastOp || !this.queue.waitingOps.has(lastOp);
-    await this.changes.waitUntil(() => isSent() || this.queue.isOverLimit || this.isStopped);
+    await waitUntil(this.changes.subscribe, () => isSent() || this.queue.isOverLimit || this.isStopped);
     return isSent();
   }
 

@@ -2,7 +2,7 @@ import type { MapDocument } from '@/src/lib/model/mapDocument';
 import { DEFAULT_THEME_ID, type MapInfo } from '@/src/lib/model/mapInfo';
 import type { Patch } from '@/src/lib/model/patch';
 
-import { ChangeEmitter, SerialExecutor } from './concurrency';
+import { ChangeEmitter, SerialExecutor, waitUntil } from './concurrency';
 import { ConnectionMonitor } from './connectionMonitor';
 import { CopyReconciler } from './copyReconciler';
 import { createEngineContext, type EngineContext } from './engineContext';
@@ -38,7 +38,7 @@ export class SyncEngine {
     this.context = createEngineContext(dependencies, () => this.handleChange());
     this.connection = new ConnectionMonitor(dependencies, () => this.handleConnectionChange());
     this.reconciler = new CopyReconciler(this.context, (mapId) => this.refreshCopy(mapId));
-    this.started = this.changes.waitUntil(() => this.state !== 'starting');
+    this.started = waitUntil(this.changes.subscribe, () => this.state !== 'starting');
     this.summary = computeSyncSummary(this.context, [], false);
   }
 

@@ -66,6 +66,12 @@ export async function fillLocalStorage(page: Page) {
   });
 }
 
+/** Expects the errors with which other caches report their own failed writes. */
+export async function closeFullStoragePage(page: Page, consoleErrors: string[]) {
+  await page.close();
+  consoleErrors.splice(0, Infinity, ...consoleErrors.filter((error) => !/quota/i.test(error)));
+}
+
 /** From an empty My Maps, creates a map offline while another device fills the plan. Returns that device's map ids. */
 export async function createOverLimitMap({ db }, page: Page, owner) {
   await expect(page.getByText('No maps yet')).toBeVisible();

@@ -1,8 +1,6 @@
 import type { Entity, MapRecord } from '@/src/lib/model/records';
 
-import type { SyncDependencies } from '../syncDependencies';
-import type { RecordPage, RecordPosition, Unsubscribe } from '../syncServer';
-import { withTimeout } from '../timing';
+import type { RecordPage, RecordPosition, SyncServer, Unsubscribe } from '../syncServer';
 
 /** A write is stamped before it commits, so it can become visible after writes with a later `updatedAt`. */
 export const WATERMARK_MARGIN_MS = 120_000;
@@ -34,7 +32,7 @@ export class CollectionFeed {
   private isStopped = false;
 
   constructor(
-    private readonly dependencies: SyncDependencies,
+    private readonly server: SyncServer,
     private readonly options: CollectionFeedOptions,
   ) {
     const { watermark } = options;
@@ -48,7 +46,7 @@ export class CollectionFeed {
 
   private listenAfter(after: RecordPosition): void {
     const { mapId, entity, onError } = this.options;
-    this.unsubscribe = this.dependencies.server.watchRecords(
+    this.unsubscribe = this.server.watchRecords(
       { mapId, entity, after, limit: LISTENER_LIMIT },
       { next: (page) => this.handleSnapshot(page), error: onError },
     );
@@ -68,14 +66,10 @@ export class CollectionFeed {
   }
 
   private async fetchPagesAfter(start: RecordPosition): Promise<void> {
-    const { clock, server } = this.dependencies;
     const { mapId, entity, startedAt, onRecords } = this.options;
     let page: RecordPage = { records: [], end: start, isFull: true };
     while (page.isFull && !this.isStopped) {
-      page = await withTimeout(
-        clock,
-        server.fetchRecords({ mapId, entity, after: page.end, limit: PAGE_SIZE }),
-      );
+      page = await this.server.fetchRecords({ mapId, entity, after: page.end, limit: PAGE_SIZE });
       if (!this.isStopped) onRecords(page.records);
     }
     if (this.isStopped) return;

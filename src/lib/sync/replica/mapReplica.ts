@@ -15,6 +15,7 @@ import { MapView } from './mapView';
 import { createUnseenTextPatches } from './unseenText';
 
 const SAVE_DELAY_MS = 1_000;
+const STALL_TIMEOUT_MS = 15_000;
 
 /** An op is never echoed when a teammate overwrites it before the listener's next snapshot. */
 const ECHO_TIMEOUT_MS = 2_000;
@@ -70,7 +71,9 @@ export class MapReplica {
     if (!this.isLoaded || this.isClosed || this.queue.isCreationWaiting) return;
     this.unsubscribe();
     const earlierOps = [...this.queue.acknowledgedOps];
-    this.subscription = new MapSubscription(this.context, this.queue.mapId, this.copy, {
+    // The timeout grows, so that a slow connection can still finish a page.
+    const stallTimeoutMs = STALL_TIMEOUT_MS * (this.failureCount + 1);
+    this.subscription = new MapSubscription(this.context, this.queue.mapId, this.copy, stallTimeoutMs, {
       onRole: (role) => this.setRole(role),
       onMap: (map) => this.mergeMap(map),
       onRecords: (entity, records) => this.mergeRecords(entity, records),

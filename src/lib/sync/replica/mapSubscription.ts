@@ -6,7 +6,7 @@ import { ENTITIES, ROOT_TOPIC_ID, type Entity, type MapRecord } from '@/src/lib/
 
 import type { LocalCopy } from '../storage/localCopy';
 import type { SyncDependencies } from '../syncDependencies';
-import type { Unsubscribe } from '../syncServer';
+import { ServerError, type Unsubscribe } from '../syncServer';
 import { Timer, withTimeout } from '../timing';
 import { CollectionFeed, WATERMARK_MARGIN_MS } from './collectionFeed';
 
@@ -32,6 +32,7 @@ export class MapSubscription {
   hasCaughtUp = false;
 
   private readonly renewalTimer: Timer;
+  private readonly stallTimer: Timer;
   private readonly unsubscribes: Unsubscribe[] = [];
   private feeds: CollectionFeed[] = [];
   private role: Role | null | undefined;
@@ -39,14 +40,20 @@ export class MapSubscription {
   private hasMap = false;
   private isStopped = false;
 
+  /** The subscription fails when it is waiting for data and receives none for `stallTimeoutMs`. */
   constructor(
     private readonly dependencies: SyncDependencies,
     private readonly mapId: string,
     private readonly copy: LocalCopy,
+    private readonly stallTimeoutMs: number,
     private readonly listener: SubscriptionListener,
   ) {
     const { clock, server } = dependencies;
     this.renewalTimer = new Timer(clock, listener.onExpired);
+    this.stallTimer = new Timer(clock, () =>
+      this.handleError(new ServerError('timeout', `No data for mapId=${mapId} within ${stallTimeoutMs} ms`)),
+    );
+    this.resetStallTimer();
     this.unsubscribes.push(server.watchRole(mapId, { next: this.handleRole, error: this.handleError }));
     withTimeout(clock, server.fetchTime()).then(this.handleServerTime).catch(this.handleError);
   }
@@ -58,6 +65,7 @@ export class MapSubscription {
   stop(): void {
     this.isStopped = true;
     this.renewalTimer.cancel();
+    this.stallTimer.cancel();
     this.unsubscribes.forEach((unsubscribe) => unsubscribe());
     this.feeds.forEach((feed) => feed.stop());
   }
@@ -70,6 +78,7 @@ export class MapSubscription {
     if (role === this.role) return;
     const isFirstRole = this.role === undefined;
     this.role = role;
+    this.resetStallTimer();
     if (isFirstRole && role !== null) {
       const observer = { next: this.handleMap, error: this.handleError };
       this.unsubscribes.push(this.dependencies.server.watchMap(this.mapId, observer));
@@ -80,6 +89,7 @@ export class MapSubscription {
   };
 
   private handleMap = (map: MapInfo): void => {
+    if (!this.hasMap) this.fetchMissingRoot().catch(this.handleError);
     this.hasMap = true;
     this.startFeedsWhenReady();
     this.listener.onMap(map);
@@ -89,6 +99,11 @@ export class MapSubscription {
     this.startedAt = serverTime;
     this.startFeedsWhenReady();
   };
+
+  private resetStallTimer(): void {
+    if (this.isInSync || this.role === null) this.stallTimer.cancel();
+    else this.stallTimer.restart(this.stallTimeoutMs);
+  }
 
   private startFeedsWhenReady(): void {
     const { startedAt } = this;
@@ -100,18 +115,19 @@ export class MapSubscription {
     }
     const entities = ENTITIES.filter((entity) => entity !== 'recovered' || canEditContent(this.role));
     this.feeds = entities.map((entity) => this.startFeed(entity, startedAt));
-    this.fetchMissingRoot().catch(this.handleError);
+    this.resetStallTimer();
   }
 
   private startFeed(entity: Entity, startedAt: number): CollectionFeed {
     const { watermarks } = this.copy.state;
     let loadedIds = watermarks[entity] === undefined ? new Set<string>() : null;
-    return new CollectionFeed(this.dependencies, {
+    return new CollectionFeed(this.dependencies.server, {
       mapId: this.mapId,
       entity,
       watermark: watermarks[entity],
       startedAt,
       onRecords: (records) => {
+        this.resetStallTimer();
         records.forEach(({ id }) => loadedIds?.add(id));
         this.listener.onRecords(entity, records);
       },
