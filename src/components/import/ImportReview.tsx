@@ -7,17 +7,14 @@ import { colors, spacing } from '@/constants/tokens';
 import type { ImportPreview } from '@/src/lib/import/loadImportPreview';
 import { useCreateMap } from '@/src/lib/maps/useCreateMap';
 import type { BranchData } from '@/src/lib/model/branchData';
-import { DEFAULT_THEME_ID } from '@/src/lib/model/mapInfo';
 import { formatCount } from '@/src/lib/model/text';
 
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { MapCanvas } from '../canvas/MapCanvas';
 import { Card } from '../Card';
 import { ListRow } from '../ListRow';
 import { ImportSummary } from './ImportSummary';
-
-const NO_INSETS = { top: 0, bottom: 0 };
+import { PreviewCanvas } from './PreviewCanvas';
 
 function describeContent({ topics, connections }: BranchData): string {
   const countsByNoun = {
@@ -47,16 +44,7 @@ export function ImportReview({ fileName, preview }: ImportReviewProps): ReactEle
     <>
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <Card>
-          <View accessible role="img" aria-label={`Preview of ${title}`} style={styles.preview}>
-            <View aria-hidden style={StyleSheet.absoluteFill}>
-              <MapCanvas
-                document={document}
-                themeId={DEFAULT_THEME_ID}
-                insets={NO_INSETS}
-                isInteractive={false}
-              />
-            </View>
-          </View>
+          <PreviewCanvas document={document} title={title} />
           <ListRow title={title} caption={describeContent(content)}>
             <AppText variant="caption" tone="tertiary" numberOfLines={1} ellipsizeMode="middle">
               From {fileName}
@@ -74,7 +62,6 @@ export function ImportReview({ fileName, preview }: ImportReviewProps): ReactEle
 
 const styles = StyleSheet.create({
   content: { gap: spacing.gutter, padding: spacing.gutter, paddingTop: spacing.sm },
-  preview: { height: 240, pointerEvents: 'none' },
   footer: {
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.md,

@@ -5,7 +5,7 @@ import { reportError } from '@/src/lib/errorReporting';
 
 import { loadImportPreview, type ImportPreview, type ImportProgress } from './loadImportPreview';
 
-export type ImportState =
+type ImportState =
   | { step: 'start' }
   | { step: 'reading'; fileName: string; progress: ImportProgress }
   | { step: 'preview'; fileName: string; preview: ImportPreview }

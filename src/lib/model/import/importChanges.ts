@@ -135,7 +135,7 @@ export class ChangeLog {
   }
 }
 
-export interface ChangeSummary extends Omit<ChangeDescription, 'nouns'> {
+interface ChangeSummary extends Omit<ChangeDescription, 'nouns'> {
   title: string;
 }
 

@@ -21,7 +21,7 @@ export const IMPORT_FAILURE_MESSAGES = {
   noteTooLong: `${REFUSALS.noteTooLong.message} Shorten the longest note or topic, then try again.`,
 };
 
-export type ImportFailure = keyof typeof IMPORT_FAILURE_MESSAGES;
+type ImportFailure = keyof typeof IMPORT_FAILURE_MESSAGES;
 
 /** Aborts an import because of its input. Any other error is a defect. */
 export class ImportError extends Error {

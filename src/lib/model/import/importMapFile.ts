@@ -24,7 +24,7 @@ export interface ImportedMap {
   changes: ChangeCounts;
 }
 
-export type ImportResult = { ok: true; map: ImportedMap } | CommandRefusal;
+type ImportResult = { ok: true; map: ImportedMap } | CommandRefusal;
 
 type Container = 'archive' | 'xml' | 'markdown' | 'text';
 
