@@ -1,4 +1,4 @@
-import { AUTH_URL, INBOX_URL } from '@/dev/addresses';
+import { INBOX_URL } from '@/dev/addresses';
 import { seedAccount } from '@/dev/seed/seedAccount';
 import { getUserRef } from '@/functions/src/shared/users';
 
@@ -15,8 +15,8 @@ import {
   expectMyMaps,
   openWithUnsentChange,
   readDeviceStorage,
-  routeOnce,
   signInWithCode,
+  stubRevokedSession,
 } from './support/signIn';
 
 const expectWelcome = (page) => expect(getButton(page, 'Continue with e-mail')).toBeVisible();
@@ -117,10 +117,7 @@ test.describe('sign-out', () => {
     // Leaves the app first, so that it cannot send the queue when the network returns.
     await page.goto(INBOX_URL);
     await setAirplaneMode(page, false);
-    // Firebase Auth's reply for a revoked session.
-    await routeOnce(page, `${AUTH_URL}/**`, (route) =>
-      route.fulfill({ status: 400, json: { error: { message: 'TOKEN_EXPIRED' } } }),
-    );
+    await stubRevokedSession(page);
     await page.goto('/');
 
     await signInWithCode(page, (await seedAccount(admin)).email);

@@ -1,5 +1,6 @@
 import { INBOX_URL } from '@/dev/addresses';
 import { seedAccount } from '@/dev/seed/seedAccount';
+import { getUserRef } from '@/functions/src/shared/users';
 
 import { getButton } from '../e2e/support/editor';
 import { expect, test } from '../e2e/support/fixtures';
@@ -14,6 +15,7 @@ import {
   holdReply,
   openWithUnsentChange,
   stubReply,
+  stubRevokedSession,
   submitEmail,
 } from '../e2e/support/signIn';
 import { captureScreen } from './support/captureScreen';
@@ -47,7 +49,10 @@ test('sign-in and first run', async ({ openApp }) => {
 test('sign-in failures', async ({ openApp }) => {
   const page = await openApp(null);
   await page.clock.install();
+  await expect(getButton(page, 'Use a passkey')).toBeVisible();
   await setAirplaneMode(page, true);
+  await getButton(page, 'Use a passkey').click();
+  await captureWithText(page, "You're offline", 'welcome-passkey-failed');
   await submitEmail(page, createNewUserEmail());
   await captureWithText(page, "You're offline", 'sign-in-offline');
   await setAirplaneMode(page, false);
@@ -112,12 +117,22 @@ test('sign-out with an unsent change', async ({ admin, openApp }) => {
   await captureWithText(page, "Couldn't load your passkeys", 'account-passkeys-offline');
 });
 
+test('sessions that the server ended', async ({ admin, openApp }) => {
+  const account = await seedAccount(admin);
+  const page = await openApp(account);
+  await getUserRef(admin.db, account.userId).delete();
+  await captureWithText(page, 'This account was deleted', 'account-deleted');
+  await stubRevokedSession(page);
+  await page.reload();
+  await captureWithText(page, 'Continue with e-mail', 'welcome-signed-out');
+});
+
 test('passkeys', async ({ admin, openApp }) => {
   const page = await openApp(await seedAccount(admin), '/settings/passkeys');
   await addVirtualAuthenticator(page);
   await captureWithText(page, '0 of 10', 'account-passkeys-empty');
   await page.getByRole('button', { name: 'Add a passkey' }).click();
-  await captureWithText(page, 'Passkey added', 'account-passkeys');
+  await captureWithText(page, '1 of 10', 'account-passkeys');
   await page.getByRole('button', { name: 'Add a passkey' }).click();
   await captureWithText(page, 'already has a passkey', 'account-passkeys-duplicate');
 });

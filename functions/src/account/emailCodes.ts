@@ -77,9 +77,11 @@ export async function redeemCode<Result>(
 
   const outcome = await context.db.runTransaction(async (transaction) => {
     const now = context.clock.now();
-    const { state, refusal } = checkCode(await readState(transaction, stateRef), hash, now);
+    const storedState = await readState(transaction, stateRef);
+    const { state, refusal } = checkCode(storedState, hash, now);
     const checked = refusal ? { refusal } : { result: await applyVerified(transaction) };
-    writeState(transaction, stateRef, state, now);
+    // Without codes nothing is counted, and a write would let anyone create documents without limit.
+    if (storedState.codes.length > 0) writeState(transaction, stateRef, state, now);
     return checked;
   });
   // Throwing inside the transaction would roll back the failure counters.

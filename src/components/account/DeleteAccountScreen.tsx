@@ -21,7 +21,7 @@ const DELETED_DATA: Fact[] = [
   {
     icon: 'git-network-outline',
     title: 'Every map you own',
-    description: 'With its files and public link. We warn the people you shared it with today.',
+    description: 'With its files and public link. Its members get a warning straight away.',
   },
   {
     icon: 'people-outline',

@@ -38,7 +38,7 @@ function ProfileDetails({ profile }: { profile: Profile }): ReactElement {
     <>
       <View style={styles.summary}>
         <Avatar name={profile.displayName} color={colors.accent} size={96} />
-        <AppText variant="caption" tone="secondary">
+        <AppText variant="caption" tone="secondary" style={styles.signUpDate}>
           On Offshoot since {format(profile.createdAt, 'MMMM yyyy')}
         </AppText>
       </View>
@@ -85,4 +85,5 @@ export function ProfileScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   summary: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  signUpDate: { textAlign: 'center' },
 });

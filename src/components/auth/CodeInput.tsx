@@ -29,6 +29,7 @@ export function CodeInput({ code, onChange }: CodeInputProps): ReactElement {
       <BareTextInput
         aria-label="Six-digit code"
         value={code}
+        selection={{ start: code.length, end: code.length }}
         onChangeText={(text) => onChange(parseCodeInput(code, text))}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

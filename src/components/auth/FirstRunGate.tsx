@@ -7,19 +7,18 @@ import { TrialOffer } from '../plans/TrialOffer';
 import { NamePage } from './NamePage';
 import { PasskeyOffer } from './PasskeyOffer';
 
-type Step = 'name' | 'passkey' | 'trial' | 'done';
-
 /** An account without a name is new: it is asked for one, and then sees each offer once. */
 export function FirstRunGate({ children }: { children: ReactNode }): ReactNode {
   const profile = useProfile();
   const isPasskeySupported = useIsPasskeySupported();
-  const [step, setStep] = useState<Step | null>(null);
-  if (step === null && profile?.displayName === '') setStep('name');
+  const [nextOffer, setNextOffer] = useState<'passkey' | 'trial' | null>(null);
 
-  if (profile && step === 'name') {
-    return <NamePage profile={profile} onDone={() => setStep(isPasskeySupported ? 'passkey' : 'trial')} />;
+  if (profile?.displayName === '') {
+    if (nextOffer === null) setNextOffer('passkey');
+    return <NamePage profile={profile} />;
   }
-  if (step === 'passkey') return <PasskeyOffer onDone={() => setStep('trial')} />;
-  if (step === 'trial') return <TrialOffer onDone={() => setStep('done')} />;
+  if (nextOffer === 'passkey' && isPasskeySupported)
+    return <PasskeyOffer onDone={() => setNextOffer('trial')} />;
+  if (nextOffer !== null) return <TrialOffer onDone={() => setNextOffer(null)} />;
   return children;
 }

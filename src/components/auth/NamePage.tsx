@@ -15,14 +15,12 @@ import { FailureNotice } from './FailureNotice';
 
 const formSchema = z.object({ displayName: displayNameSchema });
 
-export function NamePage({ profile, onDone }: { profile: Profile; onDone: () => void }): ReactElement {
+export function NamePage({ profile }: { profile: Profile }): ReactElement {
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { displayName: suggestDisplayName(profile.email) },
   });
-  const saveName = useAccountAction((displayName: string) =>
-    writeDisplayName(profile.userId, displayName).then(onDone),
-  );
+  const saveName = useAccountAction((displayName: string) => writeDisplayName(profile.userId, displayName));
   const submitForm = (): void => void handleSubmit(({ displayName }) => saveName.run(displayName))();
   return (
     <AuthPage

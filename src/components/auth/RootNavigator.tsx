@@ -1,4 +1,4 @@
-import { QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider, useIsRestoring } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 
@@ -11,6 +11,22 @@ import { RouteGate } from './RouteGate';
 
 const signedOutQueryClient = createQueryClient();
 
+function RootStack({ isSignedIn }: { isSignedIn: boolean }): ReactElement | null {
+  const isCacheRestoring = useIsRestoring();
+  if (isCacheRestoring) return null;
+  return (
+    <Stack
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) => <RouteGate routeName={route.name}>{children}</RouteGate>}
+    >
+      <Stack.Screen name="(tabs)" />
+      <Stack.Protected guard={!isSignedIn}>
+        <Stack.Screen name="(auth)" options={{ animation: 'none' }} />
+      </Stack.Protected>
+    </Stack>
+  );
+}
+
 /** Renders nothing, and so leaves the splash screen up, until the session is known. */
 export function RootNavigator(): ReactElement | null {
   const userId = useSession((session) => session.userId);
@@ -22,22 +38,15 @@ export function RootNavigator(): ReactElement | null {
   }, []);
   if (userId === undefined || !isProgressRestored) return null;
 
-  const stack = (
-    <Stack
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ route, children }) => <RouteGate routeName={route.name}>{children}</RouteGate>}
-    >
-      <Stack.Screen name="(tabs)" />
-      <Stack.Protected guard={userId === null}>
-        <Stack.Screen name="(auth)" options={{ animation: 'none' }} />
-      </Stack.Protected>
-    </Stack>
-  );
   if (userId === null)
-    return <QueryClientProvider client={signedOutQueryClient}>{stack}</QueryClientProvider>;
+    return (
+      <QueryClientProvider client={signedOutQueryClient}>
+        <RootStack isSignedIn={false} />
+      </QueryClientProvider>
+    );
   return (
     <AccountScope key={userId} userId={userId}>
-      {stack}
+      <RootStack isSignedIn />
     </AccountScope>
   );
 }

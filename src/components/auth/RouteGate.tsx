@@ -1,4 +1,3 @@
-import { useIsRestoring } from '@tanstack/react-query';
 import { router, useFocusEffect, useGlobalSearchParams, useSegments } from 'expo-router';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 
@@ -10,6 +9,7 @@ import { HideSplashScreen } from './HideSplashScreen';
 
 /** Every other route of the root stack needs an account. */
 const PUBLIC_ROUTE_PATTERN = /^(\(auth\)|legal|p)(\/|$)/;
+/** Never a link target: opening the app from its icon must not replace a stored one. */
 const START_PATHNAME = '/(tabs)';
 
 function SignInRedirect(): null {
@@ -18,24 +18,17 @@ function SignInRedirect(): null {
   useFocusEffect(
     useCallback(() => {
       if (pathname !== START_PATHNAME) updateSignInProgress({ linkTarget: { pathname, params } });
+      if (router.canDismiss()) router.dismissAll();
       router.replace(useSignInProgress.getState().codeRequest ? '/code' : '/welcome');
     }, [pathname, params]),
   );
   return null;
 }
 
-export function RouteGate({
-  routeName,
-  children,
-}: {
-  routeName: string;
-  children: ReactNode;
-}): ReactElement | null {
+export function RouteGate({ routeName, children }: { routeName: string; children: ReactNode }): ReactElement {
   const isSignedIn = useSession(({ userId }) => Boolean(userId));
-  const isCacheRestoring = useIsRestoring();
   if (PUBLIC_ROUTE_PATTERN.test(routeName)) return <HideSplashScreen>{children}</HideSplashScreen>;
   if (!isSignedIn) return <SignInRedirect />;
-  if (isCacheRestoring) return null;
   return (
     <HideSplashScreen>
       <AccountGate>{children}</AccountGate>

@@ -42,10 +42,7 @@ export function useSignOut({ everywhere, keepRoute }: SignOutOptions = {}): Acco
 
   async function signOut(): Promise<void> {
     if (everywhere) await callFunction(revokeSessionsEndpoint, {});
-    if (!keepRoute) {
-      if (router.canDismiss()) router.dismissAll();
-      router.replace('/');
-    }
+    if (!keepRoute) router.replace('/');
     clearSignInProgress();
     await engine.stop();
     useSession.setState({ isSignOutRequested: true });

@@ -86,6 +86,11 @@ describe('codes', () => {
     await expectRefusal(verifyCode(server, createEmail(), await requestCode(server, email)), 'code-expired');
   });
 
+  test('a guess for an address without codes stores nothing', async () => {
+    await expectRefusal(verifyCode(server, email, '409712'), 'code-expired');
+    expect((await getCodeStateRef(context, email).get()).exists).toBe(false);
+  });
+
   test('the right code fails after five wrong ones', async () => {
     const code = await requestCode(server, email);
     for (let count = 0; count < 5; count += 1)
