@@ -22,9 +22,11 @@ function LoadedEditor(): ReactElement {
   const editor = useEditor();
   const themeId = useThemeId();
   const isPresenting = useEditorState((state) => state.isPresenting);
+  // A presentation fixes its slides when it starts, so it waits for the whole map.
+  const isComplete = useSessionStatus((status) => status.isComplete);
   const peers = usePresence();
   useLaunchAction();
-  if (!isPresenting) return <EditorWorkspace peers={peers} />;
+  if (!isPresenting || !isComplete) return <EditorWorkspace peers={peers} />;
   return (
     <Presentation
       document={editor.document}

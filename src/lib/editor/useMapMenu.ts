@@ -31,7 +31,7 @@ export function useMapMenu(): MapMenu {
 
   function showMapMenu(): void {
     editor.textEntry.finishEntry();
-    const { map, isComplete } = editor.session.getStatus();
+    const { map } = editor.session.getStatus();
     if (!map) return;
     const { canEdit } = editor;
     showMenu({
@@ -41,16 +41,14 @@ export function useMapMenu(): MapMenu {
         {
           label: 'Present',
           icon: 'play-outline',
-          disabled: !isComplete,
           onPress: () => editor.store.setState({ isPresenting: true }),
         },
         canEdit && {
           label: 'Slides',
           icon: 'albums-outline',
-          disabled: !isComplete,
           onPress: () => editor.openSheet({ kind: 'slides' }),
         },
-        { label: 'Export', icon: 'share-outline', disabled: !isComplete, onPress: () => void openExport() },
+        { label: 'Export', icon: 'share-outline', onPress: () => void openExport() },
         {
           label: 'Everything attached',
           icon: 'attach-outline',
