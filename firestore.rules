@@ -85,8 +85,9 @@ service cloud.firestore {
           && (!('deleted' in changed) || data.deleted is bool);
       }
 
+      // Applies to a new record. An existing one cannot lose a field, because that counts as a change.
       function hasRequiredFields(fields) {
-        return request.resource.data.keys().hasAll(fields.concat(['mapId', 'deleted']));
+        return resource != null || request.resource.data.keys().hasAll(fields.concat(['mapId', 'deleted']));
       }
 
       allow read: if request.auth != null && request.auth.uid in resource.data.memberIds;
@@ -122,10 +123,9 @@ service cloud.firestore {
 
       match /topics/{topicId} {
         allow read: if isMember();
-        allow create: if canEditContent()
+        allow create, update: if canEditContent()
           && hasRequiredFields(['parentId', 'order', 'text'])
           && isValidTopic(request.resource.data, getChangedFields());
-        allow update: if canEditContent() && isValidTopic(request.resource.data, getChangedFields());
 
         function isValidTopic(data, changed) {
           return isValidRecord(data, changed, [
@@ -212,10 +212,9 @@ service cloud.firestore {
 
       match /tasks/{topicId} {
         allow read: if isMember();
-        allow create: if canEditContent()
+        allow create, update: if canEditContent()
           && hasRequiredFields(['topicId', 'done', 'priority'])
           && isValidTask(request.resource.data, getChangedFields());
-        allow update: if canEditContent() && isValidTask(request.resource.data, getChangedFields());
 
         function isValidTask(data, changed) {
           return isValidRecord(data, changed, ['topicId', 'done', 'dueDate', 'assigneeId', 'priority'])
@@ -231,10 +230,9 @@ service cloud.firestore {
 
       match /connections/{connectionId} {
         allow read: if isMember();
-        allow create: if canEditContent()
+        allow create, update: if canEditContent()
           && hasRequiredFields(['fromTopicId', 'toTopicId'])
           && isValidConnection(request.resource.data, getChangedFields());
-        allow update: if canEditContent() && isValidConnection(request.resource.data, getChangedFields());
 
         // A pair has one id and a live connection keeps its ends, so neither direction can be added twice.
         function isValidConnection(data, changed) {

@@ -10,6 +10,7 @@ import {
   resendInvitationEndpoint,
 } from '@/src/lib/model/api/sharing';
 import type { Invitation } from '@/src/lib/model/sharing/invitations';
+import { formatAddress } from '@/src/lib/model/sharing/members';
 import { useSharingMutation } from '@/src/lib/sharing/useSharingMutation';
 
 import { RoleButton } from './RoleButton';
@@ -29,8 +30,7 @@ export function InvitationRow({
   const resendInvitation = (): void => resend.mutate({ mapId, email });
   return (
     <ListRow
-      // The zero-width space makes a long address wrap before its domain.
-      title={email.replace('@', '\u200B@')}
+      title={formatAddress(email)}
       aria-label={`Resend the invitation to ${email}`}
       disabled={isBusy}
       onPress={resendInvitation}

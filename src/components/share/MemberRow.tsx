@@ -6,6 +6,7 @@ import { useUserId } from '@/src/lib/account/session';
 import { changeRoleEndpoint, removeMemberEndpoint } from '@/src/lib/model/api/sharing';
 import type { MapInfo, Member } from '@/src/lib/model/mapInfo';
 import { getMemberColor } from '@/src/lib/model/people';
+import { formatAddress } from '@/src/lib/model/sharing/members';
 import { confirmAction } from '@/src/lib/overlays/dialogs';
 import { useSharingMutation } from '@/src/lib/sharing/useSharingMutation';
 
@@ -57,7 +58,7 @@ export function MemberRow({ map, member, isPresent }: MemberRowProps): ReactElem
   return (
     <ListRow
       title={isSelf ? `${member.displayName} (you)` : member.displayName}
-      caption={isPresent ? 'Here now' : member.inviteEmail}
+      caption={isPresent ? 'Here now' : formatAddress(member.inviteEmail)}
       leading={
         <Avatar name={member.displayName} color={getMemberColor(member.userId, map.memberIds, userId)} />
       }

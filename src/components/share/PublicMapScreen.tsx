@@ -34,7 +34,7 @@ function PublicMapContent({ slug }: { slug: string }): ReactElement {
       {state.phase === 'failed' && (
         <EmptyState
           illustration={LOGO}
-          headline="Couldn't open this map"
+          headline={"Couldn't open\nthis map"}
           accentSuffix="this map"
           message={state.message}
           action={{ label: 'Try again', onPress: state.retry }}

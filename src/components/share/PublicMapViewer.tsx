@@ -12,9 +12,9 @@ import { LogoMark } from '@/src/components/LogoMark';
 import { Presentation } from '@/src/components/present/Presentation';
 import { Touchable } from '@/src/components/Touchable';
 import type { CanvasTarget, MapCanvasHandle } from '@/src/lib/canvas/canvasTypes';
-import { NO_FOLD_OVERRIDES, toggleFoldOverride } from '@/src/lib/model/folding';
+import { toggleFoldOverride } from '@/src/lib/model/folding';
 import { ROOT_TOPIC_ID } from '@/src/lib/model/records';
-import type { PublicMap } from '@/src/lib/model/sharing/publicMap';
+import { foldLargeBranches, type PublicMap } from '@/src/lib/model/sharing/publicMap';
 
 const HEADER_HEIGHT = 56;
 
@@ -29,7 +29,7 @@ export function PublicMapViewer({
 }: PublicMapViewerProps): ReactElement {
   const canvasRef = useRef<MapCanvasHandle>(null);
   const [selectedTopicId, setSelectedTopicId] = useState<string | null>(null);
-  const [foldOverrides, setFoldOverrides] = useState(NO_FOLD_OVERRIDES);
+  const [foldOverrides, setFoldOverrides] = useState(() => foldLargeBranches(document));
   const [isPresenting, setIsPresenting] = useState(false);
   const safeArea = useSafeAreaInsets();
   const controlsBottom = Math.max(safeArea.bottom, spacing.lg);

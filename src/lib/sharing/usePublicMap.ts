@@ -12,7 +12,7 @@ import { describeSharingError } from './sharingErrors';
 /** A page of a large map is several megabytes. */
 const PAGE_TIMEOUT_MS = 60_000;
 
-export type PublicMapState =
+type PublicMapState =
   | { phase: 'loading' | 'unavailable' }
   | { phase: 'failed'; message: string; retry: () => void }
   | { phase: 'ready'; map: PublicMap };

@@ -1,5 +1,5 @@
 import { MapDocument } from '@/src/lib/model/mapDocument';
-import { loadPublicMap } from '@/src/lib/model/sharing/publicMap';
+import { foldLargeBranches, loadPublicMap } from '@/src/lib/model/sharing/publicMap';
 import { createTestDocument, getOutlineLines } from '@/tests/support/branchData';
 
 const ROOT = { id: 'root', text: 'Launch' };
@@ -39,4 +39,13 @@ test('a reload that fails halfway leaves the previous content', async () => {
     .mockRejectedValueOnce(new Error('offline'));
   await expect(loadPublicMap(document, fetchPage)).rejects.toThrow('offline');
   expect(getOutlineLines(document)).toEqual(['Draft', '  Kept']);
+});
+
+test.each([
+  [100, []],
+  [600, ['Large']],
+])('a map with a branch of %d topics opens with %j folded', (leafCount, expectedIds) => {
+  const leaves = Array.from({ length: leafCount }, (_, index) => `    Leaf${index}`);
+  const document = createTestDocument(['Launch', '  Small', '    Detail', '  Large', ...leaves]);
+  expect([...foldLargeBranches(document).keys()]).toEqual(expectedIds);
 });

@@ -15,6 +15,11 @@ export const memberSchema = z
   })
   .transform((member): Member => ({ ...member, displayName: member.displayName || member.inviteEmail }));
 
+/** Adds a zero-width space, so that a long address wraps before its domain. For display only. */
+export function formatAddress(email: string): string {
+  return email.replace('@', '\u200B@');
+}
+
 /** The owner first, then by name. */
 export function compareMembers(first: Member, second: Member): number {
   return (

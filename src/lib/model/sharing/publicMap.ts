@@ -1,9 +1,14 @@
 import { z } from 'zod';
 
+import type { FoldOverrides } from '../folding';
 import type { MapDocument } from '../mapDocument';
 import { createRecordPatch, deleteRecordPatch } from '../patch';
+import { ROOT_TOPIC_ID } from '../records';
 
 export const SLUG_LENGTH = 10;
+
+const LARGE_MAP_TOPIC_COUNT = 500;
+const LARGE_BRANCH_TOPIC_COUNT = 10;
 
 export const slugSchema = z
   .string()
@@ -78,4 +83,16 @@ export async function loadPublicMap(
     ...connections.map(({ id, ...fields }) => createRecordPatch('connections', id, fields)),
   ]);
   return { title: page.title, themeId: page.themeId, document };
+}
+
+/** A large map opens as an overview: unfolded, its main branches would be many screens away from the root. */
+export function foldLargeBranches(document: MapDocument): FoldOverrides {
+  const overrides = new Map<string, boolean>();
+  if (document.topicCount <= LARGE_MAP_TOPIC_COUNT) return overrides;
+  document.walkBranch(ROOT_TOPIC_ID, ({ id }) => {
+    const isLarge = document.getBranchStats(id).topicCount > LARGE_BRANCH_TOPIC_COUNT;
+    if (isLarge && id !== ROOT_TOPIC_ID) overrides.set(id, true);
+    return isLarge;
+  });
+  return overrides;
 }
