@@ -14,6 +14,7 @@ import {
   tapDialogButton,
 } from './support/mapList';
 import { setAirplaneMode } from './support/network';
+import { getSettledCenter } from './support/touch';
 
 test('search narrows My Maps to the matching titles', async ({ admin, openApp }) => {
   const owner = await seedAccount(admin);
@@ -45,6 +46,22 @@ test('the owner deletes a map by swiping, and Undo brings it back', async ({ adm
   await expect(page.getByText('No maps yet')).toBeVisible();
   await page.getByRole('button', { name: 'Undo' }).tap();
   await expect(getMapRow(page, 'Budget')).toContainText('Owner');
+});
+
+test('a cancelled swipe with a mouse neither deletes nor opens the map', async ({ admin, openApp }) => {
+  const owner = await seedAccount(admin);
+  await seedTitledMaps(admin.db, owner, ['Budget']);
+  const page = await openApp(owner, '/', { isMobile: false });
+
+  const { x, y } = await getSettledCenter(getMapRow(page, 'Budget'));
+  await page.mouse.move(x + 80, y);
+  await page.mouse.down();
+  await page.mouse.move(x - 80, y, { steps: 12 });
+  await page.mouse.up();
+  await tapDialogButton(page, 'Cancel');
+
+  await expect(page).toHaveURL('/');
+  expect(await listOwnedTitles(admin.db, owner)).toEqual(['Budget']);
 });
 
 test('a collaborator leaves a map by swiping', async ({ admin, openApp }) => {

@@ -58,7 +58,7 @@ export function buildLaunchMap(ownerId: string, editorId: string): BranchData {
       { depth: 2, text: 'Cake 🎂' },
     ],
     {
-      connections: [['Beta build', 'Press kit', 'screenshots']],
+      connections: [['Beta build', 'Landing page', 'feeds']],
       slides: ['Spring launch', 'Goals', 'Research', 'Product', 'Marketing', 'Risks', 'Launch day'],
     },
   );
@@ -78,8 +78,8 @@ export function buildOffsiteMap(ownerId: string, editorId: string): BranchData {
       { depth: 2, text: 'Step-free rooms' },
       { depth: 1, text: 'Agenda', icon: 'list-outline', side: 'right' },
       { depth: 2, text: 'Thursday' },
+      { depth: 3, text: 'Lakeside walk' },
       { depth: 3, text: 'The year in review' },
-      { depth: 3, text: 'Walk round the lake' },
       { depth: 2, text: 'Friday' },
       { depth: 3, text: 'Pick three priorities' },
       { depth: 1, text: 'Travel', icon: 'train-outline', side: 'left' },
@@ -94,7 +94,7 @@ export function buildOffsiteMap(ownerId: string, editorId: string): BranchData {
         note: '<p>Up to <b>350 a person</b>, travel included.</p>',
       },
     ],
-    { connections: [['Budget', 'Travel', 'a third']] },
+    { connections: [['The year in review', 'Pick three priorities', 'shapes']] },
   );
 }
 

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -19,28 +19,46 @@ import { MapRow } from './MapRow';
 interface MyMapRowProps {
   map: ListedMap;
   now: number;
-  actions: MapActions;
+  /** A ref, so that new action functions do not render every row again. */
+  actionsRef: RefObject<MapActions>;
 }
 
-export function MyMapRow({ map, now, actions }: MyMapRowProps): ReactElement {
+export const MyMapRow = memo(function MyMapRow({ map, now, actionsRef }: MyMapRowProps): ReactElement {
   const role = map.roles[useUserId()] ?? 'viewer';
   const isOwner = role === 'owner';
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const isSwipingRef = useRef(false);
   // The list recycles this component for other maps.
-  useEffect(() => swipeableRef.current?.reset(), [map.id]);
+  useEffect(() => {
+    swipeableRef.current?.reset();
+    isSwipingRef.current = false;
+  }, [map.id]);
 
   const removal = isOwner
-    ? ({ label: 'Delete', icon: 'trash-outline', onPress: () => actions.deleteMap(map) } as const)
-    : ({ label: 'Leave', icon: 'exit-outline', onPress: () => actions.leaveMap(map) } as const);
+    ? ({ label: 'Delete', icon: 'trash-outline', onPress: () => actionsRef.current.deleteMap(map) } as const)
+    : ({ label: 'Leave', icon: 'exit-outline', onPress: () => actionsRef.current.leaveMap(map) } as const);
   const editTime = formatEditTime(map.updatedAt, now);
   const editCaption = isOwner ? `Edited ${editTime}` : editTime;
+
+  function openMap(): void {
+    // A swipe with a mouse also ends in a press.
+    if (!isSwipingRef.current) router.navigate(`/map/${map.id}`);
+  }
 
   function showRowMenu(): void {
     showMenu({
       title: map.title,
       items: [
-        isOwner && { label: 'Rename', icon: 'create-outline', onPress: () => actions.renameMap(map) },
-        { label: 'Duplicate', icon: 'duplicate-outline', onPress: () => actions.duplicateMap(map) },
+        isOwner && {
+          label: 'Rename',
+          icon: 'create-outline',
+          onPress: () => actionsRef.current.renameMap(map),
+        },
+        {
+          label: 'Duplicate',
+          icon: 'duplicate-outline',
+          onPress: () => actionsRef.current.duplicateMap(map),
+        },
         { ...removal, destructive: true },
       ],
     });
@@ -55,7 +73,9 @@ export function MyMapRow({ map, now, actions }: MyMapRowProps): ReactElement {
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
       onSwipeableWillOpen={handleSwipe}
+      onSwipeableWillClose={() => (isSwipingRef.current = false)}
       renderRightActions={() => (
         <View aria-hidden style={styles.swipeAction}>
           <Icon name={removal.icon} tone="onAccent" />
@@ -70,12 +90,12 @@ export function MyMapRow({ map, now, actions }: MyMapRowProps): ReactElement {
         caption={map.isPending ? 'Waiting to sync' : editCaption}
         captionPrefix={isOwner ? undefined : map.ownerName}
         badge={<Badge label={ROLE_LABELS[role]} variant={isOwner ? 'accent' : 'neutral'} />}
-        onPress={() => router.navigate(`/map/${map.id}`)}
+        onPress={openMap}
         onMenu={showRowMenu}
       />
     </Swipeable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   swipeAction: {

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useNavigation } from 'expo-router';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
@@ -32,7 +32,6 @@ export function MyMapsScreen(): ReactElement {
   const maps = useMaps();
   const { data: serverMaps, status } = useServerMaps();
   const createMap = useCreateMap();
-  const actions = useMapActions();
   const now = useServerMinute();
   const paddingBottom = useTabBarClearance();
   const [sortOrder, setSortOrder] = useMapSortOrder();
@@ -40,6 +39,12 @@ export function MyMapsScreen(): ReactElement {
   const [query] = useDebounce(searchText, SEARCH_DEBOUNCE_MS);
   const sortedMaps = useMemo(() => sortMaps(maps, sortOrder), [maps, sortOrder]);
   const shownMaps = useMemo(() => searchMaps(sortedMaps, query, userId), [sortedMaps, query, userId]);
+
+  const actions = useMapActions();
+  const actionsRef = useRef(actions);
+  useEffect(() => {
+    actionsRef.current = actions;
+  });
 
   function createEmptyMap(): void {
     // The second tap of a double tap can arrive after the editor has been pushed.
@@ -83,7 +88,7 @@ export function MyMapsScreen(): ReactElement {
         <FlashList
           data={shownMaps}
           keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <MyMapRow map={item} now={now} actions={actions} />}
+          renderItem={({ item }) => <MyMapRow map={item} now={now} actionsRef={actionsRef} />}
           ItemSeparatorComponent={MapRowSeparator}
           ListHeaderComponent={
             <View style={styles.listHeader}>
