@@ -28,6 +28,8 @@ export interface SeedMapOptions {
   title?: string;
   editors?: Identity[];
   viewers?: Identity[];
+  /** The records' `updatedAt`. Defaults to the time of the write. */
+  editedAt?: Date;
   mapFields?: Partial<StoredMap>;
 }
 
@@ -47,10 +49,10 @@ export async function seedMap(db: Firestore, options: SeedMapOptions): Promise<S
   for (let start = 0; start < records.length; start += BATCH_SIZE) {
     const recordBatch = db.batch();
     for (const { entity, record } of records.slice(start, start + BATCH_SIZE)) {
-      recordBatch.set(
-        mapRef.collection(entity).doc(record.id),
-        buildStoredRecord(mapId, record, owner.userId),
-      );
+      recordBatch.set(mapRef.collection(entity).doc(record.id), {
+        ...buildStoredRecord(mapId, record, owner.userId),
+        ...(options.editedAt && { updatedAt: options.editedAt }),
+      });
     }
     await recordBatch.commit();
   }
