@@ -60,6 +60,11 @@ describe('createMap', () => {
     expect((await db.collection('maps').where('ownerId', '==', owner.userId).get()).size).toBe(3);
   });
 
+  test('simultaneous creates of different owners all succeed', async () => {
+    const owners = await Promise.all(Array.from({ length: 6 }, () => seedAccount(server)));
+    expect((await Promise.all(owners.map(createThreeMaps))).flat()).toHaveLength(18);
+  });
+
   test("accepts the owner's retry at the limit, without a write", async () => {
     const owner = await seedAccount(server);
     const [mapId] = await createThreeMaps(owner);

@@ -18,10 +18,10 @@ export function buildRevisionMap(ownerId: string): BranchData {
       { depth: 2, text: 'Chloroplasts' },
       { depth: 2, text: 'Mitochondria' },
       { depth: 1, text: 'Energy', icon: 'flash-outline', side: 'right' },
-      { depth: 2, text: 'Enzymes', task: buildTask(ownerId, -2, { done: true }) },
       { depth: 2, text: 'Respiration' },
       { depth: 3, text: 'Aerobic' },
       { depth: 3, text: 'Anaerobic' },
+      { depth: 2, text: 'Enzymes', task: buildTask(ownerId, -2, { done: true }) },
       { depth: 2, text: 'Photosynthesis', note: '<p>Carbon dioxide + water → glucose + oxygen</p>' },
       { depth: 1, text: 'Cell division', icon: 'git-branch-outline', side: 'left' },
       { depth: 2, text: 'Mitosis', note: MITOSIS_NOTE },
@@ -38,6 +38,6 @@ export function buildRevisionMap(ownerId: string): BranchData {
         links: ['https://example.org/biology/past-papers'],
       },
     ],
-    { connections: [['Mitochondria', 'Respiration', 'site of']] },
+    { connections: [['Mitochondria', 'Aerobic', 'site of']] },
   );
 }

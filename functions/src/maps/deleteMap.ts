@@ -3,7 +3,7 @@ import { HttpsError } from 'firebase-functions/https';
 
 import type { Caller } from '../shared/callable';
 import type { ServerContext } from '../shared/context';
-import { getMapRef, type StoredMap } from '../shared/maps';
+import { getMapRef, getMemberRef, type StoredMap } from '../shared/maps';
 import { revokePublicLink } from '../sharing/publicLinks';
 
 /** Unlike requireMapRole, also accepts a map in the Trash. */
@@ -13,13 +13,18 @@ export function requireOwnedMap(map: StoredMap | undefined, userId: string): Sto
 }
 
 /** Suspends every membership, keeping its role for a restore, and revokes the public link. */
-export async function suspendMapAccess(
+export function suspendMapAccess(
   transaction: Transaction,
   mapRef: DocumentReference<StoredMap>,
   map: StoredMap,
-): Promise<void> {
-  const members = await transaction.get(mapRef.collection('members').where('status', '==', 'active'));
-  members.docs.forEach((member) => transaction.update(member.ref, { status: 'suspended' }));
+): void {
+  for (const memberId of map.memberIds) {
+    transaction.set(
+      getMemberRef(mapRef.firestore, mapRef.id, memberId),
+      { status: 'suspended' },
+      { merge: true },
+    );
+  }
   revokePublicLink(transaction, mapRef, map);
 }
 
@@ -33,7 +38,7 @@ export async function deleteMap(
   await db.runTransaction(async (transaction) => {
     const map = requireOwnedMap((await transaction.get(mapRef)).data(), userId);
     if (map.deleted) return;
-    await suspendMapAccess(transaction, mapRef, map);
+    suspendMapAccess(transaction, mapRef, map);
     const now = Timestamp.fromMillis(clock.now());
     // The owner stays in memberIds, so that the query behind My Maps also returns the Trash.
     transaction.update(mapRef, {

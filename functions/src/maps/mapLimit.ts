@@ -1,33 +1,43 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  type DocumentSnapshot,
+  type Firestore,
+  type Transaction,
+} from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 
 import { LIMITS } from '@/constants/limits';
 import { MAP_LIMIT_REASON } from '@/src/lib/model/api/maps';
 import { canCreateMap } from '@/src/lib/model/plans';
 
-import type { Caller } from '../shared/callable';
 import type { ServerContext } from '../shared/context';
-import { getUserPlan } from '../shared/users';
+import { getUserPlan, type UserDocument } from '../shared/users';
 
-/** Counts inside `transaction`, which serialises concurrent creates and restores of one owner. */
-export async function requireMapCapacity(
+/** Stops counting at the Basic limit. */
+async function countOwnedMaps(db: Firestore, userId: string): Promise<number> {
+  const ownedMaps = db.collection('maps').where('ownerId', '==', userId).where('deleted', '==', false);
+  return (await ownedMaps.limit(LIMITS.basicMapCount).select().get()).size;
+}
+
+/**
+ * Throws unless the owner's plan allows one more map. Writes, so it must follow the transaction's reads.
+ *
+ * `ownerSnapshot` must have been read in `transaction`. Reading and writing that document serialises one
+ * owner's creates and restores, so the count needs no query lock, which would contend with other owners.
+ */
+export async function claimMapCapacity(
   { db, clock }: ServerContext,
   transaction: Transaction,
-  { userId, user }: Caller,
+  ownerSnapshot: DocumentSnapshot<UserDocument>,
 ): Promise<void> {
-  const plan = getUserPlan(user, clock.now());
+  const owner = ownerSnapshot.data();
+  if (!owner) throw new HttpsError('unauthenticated', `userId=${ownerSnapshot.id} has no account`);
+  const plan = getUserPlan(owner, clock.now());
   if (plan !== 'basic') return;
-  const ownedMaps = await transaction.get(
-    db
-      .collection('maps')
-      .where('ownerId', '==', userId)
-      .where('deleted', '==', false)
-      .limit(LIMITS.basicMapCount)
-      .select(),
-  );
-  if (!canCreateMap(plan, ownedMaps.size)) {
+  if (!canCreateMap(plan, await countOwnedMaps(db, ownerSnapshot.id))) {
     throw new HttpsError('resource-exhausted', `plan=${plan} allows ${LIMITS.basicMapCount} maps`, {
       reason: MAP_LIMIT_REASON,
     });
   }
+  transaction.update(ownerSnapshot.ref, 'mapCountVersion', FieldValue.increment(1));
 }

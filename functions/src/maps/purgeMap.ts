@@ -15,7 +15,7 @@ export async function purgeMap({ db, fileRemover }: ServerContext, mapId: string
   await db.runTransaction(async (transaction) => {
     const map = (await transaction.get(mapRef)).data();
     if (!map) return;
-    await suspendMapAccess(transaction, mapRef, map);
+    suspendMapAccess(transaction, mapRef, map);
     // With deletedAt at the epoch, restoreMap refuses the map and the scheduled job finishes a failed purge.
     transaction.update(mapRef, {
       deleted: true,

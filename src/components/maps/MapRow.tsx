@@ -57,14 +57,9 @@ export function MapRow({ map, caption, captionPrefix, badge, onPress, onMenu }: 
         label={`Actions for ${map.title}`}
         onPress={onMenu}
       />
-    </View>
-  );
-}
-
-export function MapRowSeparator(): ReactElement {
-  return (
-    <View style={styles.separator}>
-      <Divider />
+      <View style={styles.separator}>
+        <Divider />
+      </View>
     </View>
   );
 }
@@ -84,5 +79,5 @@ const styles = StyleSheet.create({
   captionRow: { flexDirection: 'row' },
   captionPrefix: { flexShrink: 1 },
   caption: { flexShrink: 0, maxWidth: '100%' },
-  separator: { paddingHorizontal: spacing.gutter },
+  separator: { position: 'absolute', bottom: 0, left: spacing.gutter, right: spacing.gutter },
 });

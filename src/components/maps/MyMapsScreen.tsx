@@ -22,7 +22,6 @@ import { SkeletonRows } from '../SkeletonRows';
 import { OfflineBanner } from '../sync/OfflineBanner';
 import { EmptyMapList } from './EmptyMapList';
 import { MapListControls } from './MapListControls';
-import { MapRowSeparator } from './MapRow';
 import { MyMapRow } from './MyMapRow';
 import { RecoveredNotice } from './RecoveredNotice';
 
@@ -71,6 +70,7 @@ export function MyMapsScreen(): ReactElement {
           variant="outline"
           size="pill"
           disabled={isLoading}
+          style={styles.newMapButton}
           onPress={createEmptyMap}
         />
       }
@@ -89,7 +89,6 @@ export function MyMapsScreen(): ReactElement {
           data={shownMaps}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <MyMapRow map={item} now={now} actionsRef={actionsRef} />}
-          ItemSeparatorComponent={MapRowSeparator}
           ListHeaderComponent={
             <View style={styles.listHeader}>
               {notices}
@@ -118,6 +117,8 @@ export function MyMapsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // With large text the label wraps, which leaves room for the screen's title.
+  newMapButton: { maxWidth: 134 },
   listHeader: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
   noResults: { paddingHorizontal: spacing.gutter },
 });

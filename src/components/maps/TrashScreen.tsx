@@ -21,7 +21,7 @@ import { Icon } from '../Icon';
 import { Screen } from '../Screen';
 import { SkeletonRows } from '../SkeletonRows';
 import { OfflineBanner } from '../sync/OfflineBanner';
-import { MapRow, MapRowSeparator } from './MapRow';
+import { MapRow } from './MapRow';
 
 function showTrashMenu(map: MapInfo): void {
   showMenu({
@@ -80,7 +80,6 @@ export function TrashScreen(): ReactElement {
             onMenu={() => showTrashMenu(map)}
           />
         )}
-        ItemSeparatorComponent={MapRowSeparator}
         ListHeaderComponent={
           <View style={styles.listHeader}>
             <OfflineBanner />
