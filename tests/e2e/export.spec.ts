@@ -6,14 +6,9 @@ import { seedMap } from '@/dev/seed/seedMap';
 import { createBranchData } from '@/tests/support/branchData';
 
 import { tapTopic } from './support/canvas';
+import { tapButtons } from './support/editor';
 import { seedProMap, selectFormat, tapExport, waitForExport } from './support/export';
-import {
-  attachFiles,
-  createUploadFile,
-  downloadFile,
-  expectReadyFileCount,
-  tapButton,
-} from './support/files';
+import { attachFiles, createUploadFile, downloadFile, expectReadyFileCount } from './support/files';
 import { expect, test } from './support/fixtures';
 import { closeSheet, openDetailsTab } from './support/topicDetails';
 import { swipeFinger } from './support/touch';
@@ -57,7 +52,7 @@ test("Acceptance 9: a Pro user's PNG export opens the share sheet with an image"
   await page.evaluate(installShareSheet);
   await tapExport(page);
   await waitForExport(page);
-  await tapButton(page, 'Share');
+  await tapButtons(page, 'Share');
   const image = await (await page.waitForFunction(() => window.sharedImage)).jsonValue();
   expect(image).toMatchObject({ name: 'Launch.png', type: 'image/png' });
   expect(image.width).toBeGreaterThan(1_200);
@@ -78,7 +73,7 @@ test('a browser without a share sheet downloads the file', async ({ admin, openA
   await page.evaluate(() => void (navigator.share = undefined));
   await tapExport(page);
   await selectFormat(page, 'OPML');
-  const [download] = await Promise.all([page.waitForEvent('download'), tapButton(page, 'Share')]);
+  const [download] = await Promise.all([page.waitForEvent('download'), tapButtons(page, 'Share')]);
   expect(download.suggestedFilename()).toBe('Launch.opml');
 });
 

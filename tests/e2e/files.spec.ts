@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import { FILES_URL } from '@/dev/addresses';
 
+import { tapButtons } from './support/editor';
 import {
   attachFiles,
   createUploadFile,
@@ -9,12 +10,13 @@ import {
   drawPhoto,
   expectReadyFileCount,
   seedFilesTopic,
-  tapButton,
+  showFilesTab,
+  UPLOAD_TIMEOUT_MS,
   UPLOAD_URL_PATTERN,
 } from './support/files';
 import { test as baseTest, expect } from './support/fixtures';
 import { setAirplaneMode } from './support/network';
-import { closeSheet, openDetailsTab } from './support/topicDetails';
+import { closeSheet } from './support/topicDetails';
 import { pinchFingers } from './support/touch';
 
 const test = baseTest.extend({
@@ -22,7 +24,7 @@ const test = baseTest.extend({
   openFilesTab: async ({ openApp, seeded }, provideFixture) => {
     await provideFixture(async (role = 'owner') => {
       const page = await openApp(seeded[role], seeded.topicPath);
-      await openDetailsTab(page, 'Files');
+      await showFilesTab(page);
       return page;
     });
   },
@@ -34,7 +36,9 @@ async function readAttachments(admin, mapId) {
 }
 
 async function expectStoredAttachments(admin, mapId, expected) {
-  await expect.poll(() => readAttachments(admin, mapId)).toMatchObject(expected);
+  await expect
+    .poll(() => readAttachments(admin, mapId), { timeout: UPLOAD_TIMEOUT_MS })
+    .toMatchObject(expected);
 }
 
 async function saveAttachment(page, index = 0) {
@@ -47,7 +51,7 @@ async function saveAttachment(page, index = 0) {
 
 async function restartApp(page, { topicPath }) {
   await page.goto(topicPath);
-  await openDetailsTab(page, 'Files');
+  await showFilesTab(page);
 }
 
 test('Acceptance 8: a 12 MB file shows "File larger than 10 MB" and nothing is uploaded', async ({
@@ -131,7 +135,7 @@ test('a failed upload stays failed across a restart until it is retried', async 
   await attachFiles(page, [createUploadFile('Brief.txt')]);
   await expectStoredAttachments(admin, seeded.mapId, [{ status: 'failed' }]);
   await restartApp(page, seeded);
-  await tapButton(page, 'Retry Brief.txt');
+  await tapButtons(page, 'Retry Brief.txt');
   await expectStoredAttachments(admin, seeded.mapId, [{ status: 'ready' }]);
 });
 
@@ -142,10 +146,10 @@ test('undo resumes a cancelled upload', async ({ admin, seeded, openFilesTab }) 
     isStalled && route.request().method() === 'PUT' ? undefined : route.continue(),
   );
   await Promise.all([
-    page.waitForRequest(UPLOAD_URL_PATTERN),
+    page.waitForRequest(UPLOAD_URL_PATTERN, { timeout: UPLOAD_TIMEOUT_MS }),
     attachFiles(page, [createUploadFile('Brief.txt')]),
   ]);
-  await tapButton(page, 'Cancel upload of Brief.txt');
+  await tapButtons(page, 'Cancel upload of Brief.txt');
   await expectStoredAttachments(admin, seeded.mapId, [{ deleted: true }]);
   isStalled = false;
   await closeSheet(page);
@@ -175,9 +179,9 @@ test('a duplicated map uploads its files under their own paths', async ({ admin,
   await attachFiles(page, [createUploadFile('Brief.txt')]);
   await expectReadyFileCount(page, 1);
   await closeSheet(page);
-  await tapButton(page, 'Map menu');
+  await tapButtons(page, 'Map menu');
   const [upload] = await Promise.all([
-    page.waitForRequest(UPLOAD_URL_PATTERN),
+    page.waitForRequest(UPLOAD_URL_PATTERN, { timeout: UPLOAD_TIMEOUT_MS }),
     page.getByRole('button', { name: /^Duplicate/ }).tap(),
   ]);
   const storagePath = new URL(upload.url()).pathname.slice(1);

@@ -1,5 +1,5 @@
+import { tapButtons } from '../e2e/support/editor';
 import { seedProMap, selectFormat, tapExport, waitForExport } from '../e2e/support/export';
-import { tapButton } from '../e2e/support/files';
 import { expect, test } from '../e2e/support/fixtures';
 import { createBranchData } from '../support/branchData';
 import { captureScreen } from './support/captureScreen';
@@ -45,7 +45,7 @@ test('export of a large map', async ({ admin, openApp }) => {
   const page = await openExportSheet(admin, openApp, createBranchData(['Biology revision', ...lines]));
   await captureScreen(page, 'export-illegible');
 
-  await tapButton(page, 'Use PDF');
+  await tapButtons(page, 'Use PDF');
   await expect(page.getByRole('progressbar', { name: 'Export progress' })).not.toHaveAttribute(
     'aria-valuenow',
     '0',

@@ -1,17 +1,17 @@
 import { FILES_URL } from '@/dev/addresses';
 
+import { tapButtons } from '../e2e/support/editor';
 import {
   attachFiles,
   createUploadFile,
   drawPhoto,
   expectReadyFileCount,
   seedFilesTopic,
-  tapButton,
+  showFilesTab,
   UPLOAD_URL_PATTERN,
 } from '../e2e/support/files';
 import { expect, test } from '../e2e/support/fixtures';
 import { getCdpSession, setAirplaneMode } from '../e2e/support/network';
-import { openDetailsTab } from '../e2e/support/topicDetails';
 import { captureScreen } from './support/captureScreen';
 
 const MEGABYTE = 1024 * 1024;
@@ -29,20 +29,20 @@ async function throttleUploads(page) {
 test('files of an editor', async ({ admin, openApp }) => {
   const { owner, topicPath } = await seedFilesTopic(admin);
   const page = await openApp(owner, topicPath);
-  await openDetailsTab(page, 'Files');
+  await showFilesTab(page);
   await captureScreen(page, 'files-empty');
 
   await page.getByRole('button', { name: 'Add photo or document' }).tap();
   await captureScreen(page, 'files-source-menu');
-  await tapButton(page, 'Cancel');
+  await tapButtons(page, 'Cancel');
 
   await attachFiles(page, [await drawPhoto(page, 'whiteboard.jpg')], 'Photo library');
   await expectReadyFileCount(page, 1);
-  await tapButton(page, 'Actions for whiteboard.jpg');
+  await tapButtons(page, 'Actions for whiteboard.jpg');
   await captureScreen(page, 'files-actions');
-  await tapButton(page, 'Open');
+  await tapButtons(page, 'Open');
   await captureScreen(page, 'files-image-viewer');
-  await tapButton(page, 'Close picture');
+  await tapButtons(page, 'Close picture');
 
   await attachFiles(page, [createUploadFile('Recording.mp4', Buffer.alloc(12 * MEGABYTE))]);
   await expect(page.getByText('File larger than 10 MB')).toBeVisible();
@@ -78,10 +78,10 @@ test('files of an editor', async ({ admin, openApp }) => {
 test('files of a viewer', async ({ admin, openApp }) => {
   const { owner, viewer, topicPath } = await seedFilesTopic(admin);
   const [ownerPage, page] = await Promise.all([openApp(owner, topicPath), openApp(viewer, topicPath)]);
-  await openDetailsTab(page, 'Files');
+  await showFilesTab(page);
   await captureScreen(page, 'files-read-only-empty');
 
-  await openDetailsTab(ownerPage, 'Files');
+  await showFilesTab(ownerPage);
   await attachFiles(ownerPage, [
     await drawPhoto(ownerPage, 'whiteboard.jpg'),
     createUploadFile('Interview notes.pdf', Buffer.alloc(240_000), 'application/pdf'),

@@ -11,6 +11,8 @@ import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { ProgressBar } from '../ProgressBar';
 
+const PREVIEW_INDENT = '    ';
+
 function PreviewContent({
   preview,
   background,
@@ -18,50 +20,41 @@ function PreviewContent({
   preview: ExportPreviewContent;
   background: string;
 }): ReactElement {
-  switch (preview.kind) {
-    case 'picture':
-      return (
-        <Image
-          source={{ uri: preview.uri }}
-          accessible
-          accessibilityLabel="Preview of the picture"
-          contentFit="contain"
-          cachePolicy="none"
-          style={[StyleSheet.absoluteFill, { backgroundColor: background }]}
-        />
-      );
-    case 'pages':
-      return (
-        <ScrollView
-          horizontal
-          tabIndex={0}
-          style={StyleSheet.absoluteFill}
-          contentContainerStyle={styles.scrollContent}
-        >
-          {preview.uris.map((uri, index) => (
-            <Image
-              key={index}
-              source={{ uri }}
-              accessible
-              accessibilityLabel={`Preview of page ${index + 1}`}
-              cachePolicy="none"
-              style={[styles.page, { aspectRatio: preview.aspectRatio }]}
-            />
-          ))}
-        </ScrollView>
-      );
-    case 'text':
-      return (
-        <ScrollView
-          nestedScrollEnabled
-          tabIndex={0}
-          style={StyleSheet.absoluteFill}
-          contentContainerStyle={styles.scrollContent}
-        >
-          <AppText variant="caption">{preview.text}</AppText>
-        </ScrollView>
-      );
+  if (preview.kind === 'picture') {
+    return (
+      <Image
+        source={{ uri: preview.uri }}
+        accessible
+        accessibilityLabel="Preview of the picture"
+        contentFit="contain"
+        cachePolicy="none"
+        style={[StyleSheet.absoluteFill, { backgroundColor: background }]}
+      />
+    );
   }
+  return (
+    <ScrollView
+      nestedScrollEnabled
+      tabIndex={0}
+      style={StyleSheet.absoluteFill}
+      contentContainerStyle={styles.scrollContent}
+    >
+      {preview.kind === 'text' ? (
+        <AppText variant="caption">{preview.text.replaceAll('\t', PREVIEW_INDENT)}</AppText>
+      ) : (
+        preview.pages.map(({ uri, aspectRatio }, index) => (
+          <Image
+            key={index}
+            source={{ uri }}
+            accessible
+            accessibilityLabel={`Preview of page ${index + 1}`}
+            cachePolicy="none"
+            style={[styles.page, { aspectRatio }]}
+          />
+        ))
+      )}
+    </ScrollView>
+  );
 }
 
 interface ExportPreviewProps {
@@ -124,7 +117,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   scrollContent: { gap: spacing.md, padding: spacing.lg },
-  page: { height: '100%', borderRadius: spacing.xs, borderWidth: 1, borderColor: colors.borderEmphasis },
+  page: { width: '100%', borderRadius: spacing.xs, borderWidth: 1, borderColor: colors.borderEmphasis },
   progress: { gap: spacing.md, paddingHorizontal: spacing.xxl },
   progressLabel: { textAlign: 'center' },
 });

@@ -51,6 +51,7 @@ export function ExportSheet({ onClose }: { onClose: () => void }): ReactElement 
                 <Chip
                   key={format}
                   label={EXPORT_FORMATS[format].label}
+                  icon={EXPORT_FORMATS[format].icon}
                   selected={format === options.format}
                   onPress={() => changeOptions({ format })}
                 />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { LIMITS } from '@/constants/limits';
 import { spacing } from '@/constants/tokens';
@@ -12,9 +12,11 @@ import { useMembers } from '@/src/lib/sharing/useMembers';
 
 import { AppText } from '../AppText';
 import { Card } from '../Card';
+import { EmptyState } from '../EmptyState';
 import { IconButton } from '../IconButton';
 import { AddRow } from '../ListRow';
 import { Notice } from '../Notice';
+import { TabScrollView } from '../topic/TabScrollView';
 import { FileRow } from './FileRow';
 
 function describeRefusedFiles([firstName, ...otherNames]: string[]): string {
@@ -53,7 +55,7 @@ export function FilesTab({ topicId }: { topicId: string }): ReactElement {
           />
         </View>
       ))}
-      <ScrollView contentContainerStyle={styles.content}>
+      <TabScrollView>
         {!hasFileStore && (
           <Notice
             icon="cloud-offline-outline"
@@ -62,10 +64,10 @@ export function FilesTab({ topicId }: { topicId: string }): ReactElement {
           />
         )}
         {hasFileStore && !canEdit && attachments.length === 0 && (
-          <Notice
-            icon="attach-outline"
-            title="No files"
-            message="Nobody has attached a file to this topic."
+          <EmptyState
+            headline="No files yet"
+            accentSuffix="yet"
+            message="When an editor adds one, you can open it here."
           />
         )}
         {(canAdd || attachments.length > 0) && (
@@ -91,7 +93,7 @@ export function FilesTab({ topicId }: { topicId: string }): ReactElement {
             Up to {formatFileSize(LIMITS.fileSizeBytes)} each. Everyone on this map can open them.
           </AppText>
         )}
-      </ScrollView>
+      </TabScrollView>
     </View>
   );
 }
@@ -99,5 +101,4 @@ export function FilesTab({ topicId }: { topicId: string }): ReactElement {
 const styles = StyleSheet.create({
   tab: { flex: 1 },
   refusal: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
-  content: { gap: spacing.md, padding: spacing.gutter, paddingTop: spacing.sm },
 });

@@ -39,10 +39,13 @@ export interface ExportContext {
   reportProgress: (fraction: number) => void;
 }
 
+export interface PreviewPage {
+  uri: string;
+  aspectRatio: number;
+}
+
 export type ExportPreviewContent =
-  | { kind: 'picture'; uri: string }
-  | { kind: 'pages'; uris: string[]; aspectRatio: number }
-  | { kind: 'text'; text: string };
+  { kind: 'picture'; uri: string } | { kind: 'pages'; pages: PreviewPage[] } | { kind: 'text'; text: string };
 
 export type ExportWarning = { kind: 'illegible' } | { kind: 'missingFiles'; count: number };
 

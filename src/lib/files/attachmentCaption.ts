@@ -19,5 +19,5 @@ export function getAttachmentCaption({ status, sizeBytes }: Attachment, context:
   // The other device may have closed the app, so "uploading" would be a guess.
   if (!isLocalUpload) return `Not uploaded yet${uploaderSuffix}`;
   if (status === 'uploading') return `Uploading · ${formatTransferProgress(sentBytes, sizeBytes)}`;
-  return `${isOffline ? "Uploads when you're online" : 'Waiting to upload'} · ${size}`;
+  return isOffline ? "Uploads when you're online" : `Waiting to upload · ${size}`;
 }

@@ -35,6 +35,7 @@ const UNSUCCESSFUL_STATES: readonly JobState[] = ['failed', 'deleted', 'inaccess
 export class UploadQueue {
   readonly store = createStore<UploadQueueState>(() => ({ jobStates: new Map(), progress: null }));
   private readonly jobs = new Map<string, UploadJob>();
+  private readonly jobsWithServerRecord = new WeakSet<UploadJob>();
   private readonly sessions: SessionPool;
   private loading: Promise<void> | undefined;
   private active: { job: UploadJob; controller: AbortController } | undefined;
@@ -157,18 +158,29 @@ export class UploadQueue {
     session.submit([updateRecordPatch('attachments', job.file.attachmentId, { status })]);
   }
 
+  /** The FileStore authorises an upload by its record. One wait covers every record submitted so far. */
+  private async waitForServerRecord(job: UploadJob, session: MapSession, signal: AbortSignal): Promise<void> {
+    if (this.jobsWithServerRecord.has(job)) return;
+    const submittedJobs = [...this.jobs.values()].filter(({ file }) =>
+      session.document.getRecord('attachments', file.attachmentId),
+    );
+    const abortEvent = new Promise<false>((resolve) =>
+      signal.addEventListener('abort', () => resolve(false)),
+    );
+    const isSaved = await Promise.race([session.waitUntilSaved(), abortEvent]);
+    if (isSaved) submittedJobs.forEach((submittedJob) => this.jobsWithServerRecord.add(submittedJob));
+  }
+
   private async runJob(job: UploadJob, session: MapSession): Promise<void> {
     const { fileStore } = this.options;
     if (!fileStore) return;
     const controller = new AbortController();
     const { signal } = controller;
-    const abortion = new Promise((resolve) => signal.addEventListener('abort', resolve));
     const path = getAttachmentPath(job.file.mapId, job.file.attachmentId);
     const key = getFileKey(job.file);
     this.active = { job, controller };
     try {
-      // The FileStore authorises an upload by the attachment's record, so the record goes first.
-      await Promise.race([session.waitUntilSaved(), abortion]);
+      await this.waitForServerRecord(job, session, signal);
       if (signal.aborted) return;
       this.setStatus(job, session, 'uploading');
       const bytes = await this.options.loadBytes(job);

@@ -5,7 +5,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { seedAccount } from '@/dev/seed/seedAccount';
 import { seedMap } from '@/dev/seed/seedMap';
 
-import { tapButton } from './files';
+import { tapButtons } from './editor';
 
 const EXPORT_TIMEOUT_MS = 120_000;
 
@@ -18,8 +18,8 @@ export async function seedProMap(admin, content, mapFields = {}) {
 }
 
 export async function tapExport(page: Page) {
-  await tapButton(page, 'Map menu');
-  await page.getByRole('button', { name: /^Export/ }).tap();
+  await page.getByTestId('topic-root').waitFor();
+  await tapButtons(page, 'Map menu', 'Export');
 }
 
 export async function waitForExport(page: Page) {

@@ -7,6 +7,12 @@ import { seedAccount } from '@/dev/seed/seedAccount';
 import { seedMap } from '@/dev/seed/seedMap';
 import { createBranchData } from '@/tests/support/branchData';
 
+import { tapButtons } from './editor';
+import { selectDetailsTab } from './topicDetails';
+import { tapCenter } from './touch';
+
+/** An upload takes several commits in a row. */
+export const UPLOAD_TIMEOUT_MS = 90_000;
 /** Matches uploads, but not requests for a download token. */
 export const UPLOAD_URL_PATTERN = `${FILES_URL}/maps/*/attachments/*`;
 
@@ -15,7 +21,9 @@ export async function seedFilesTopic(admin) {
     seedAccount(admin),
     seedAccount(admin, { displayName: 'Ana Lee' }),
   ]);
-  const content = createBranchData(['Spring launch', '  User interviews']);
+  const content = createBranchData(['Spring launch', '  User interviews'], {
+    'User interviews': { links: ['https://example.com/'] },
+  });
   const { mapId, topicIdsByText } = await seedMap(admin.db, { owner, viewers: [viewer], content });
   return { owner, viewer, mapId, topicPath: `/map/${mapId}?topic=${topicIdsByText['User interviews']}` };
 }
@@ -39,23 +47,25 @@ export async function drawPhoto(page: Page, name: string) {
   return createUploadFile(name, Buffer.from(dataUri.split(',')[1], 'base64'), 'image/jpeg');
 }
 
-export async function tapButton(page: Page, name: string) {
-  await page.getByRole('button', { name, exact: true }).tap();
+/** Goes through the topic's link badge, since a viewer has no toolbar. */
+export async function showFilesTab(page: Page) {
+  await tapCenter(page.getByTestId('badge-links'));
+  await selectDetailsTab(page, 'Files');
 }
 
 export async function attachFiles(page: Page, files, source = 'Document') {
   await page.getByRole('button', { name: 'Add photo or document' }).tap();
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tapButton(page, source)]);
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tapButtons(page, source)]);
   await chooser.setFiles(files);
 }
 
 /** A file that seedFilesTopic's owner has uploaded shows its size and their name. */
 export async function expectReadyFileCount(page: Page, count: number) {
-  await expect(page.getByText(/^[\d.]+ \w+ · Sam Reyes$/)).toHaveCount(count);
+  await expect(page.getByText(/^[\d.]+ \w+ · Sam Reyes$/)).toHaveCount(count, { timeout: UPLOAD_TIMEOUT_MS });
 }
 
 /** Taps "Save" and resolves with what the browser downloads. */
 export async function downloadFile(page: Page) {
-  const [download] = await Promise.all([page.waitForEvent('download'), tapButton(page, 'Save')]);
+  const [download] = await Promise.all([page.waitForEvent('download'), tapButtons(page, 'Save')]);
   return { name: download.suggestedFilename(), buffer: await readFile(await download.path()) };
 }

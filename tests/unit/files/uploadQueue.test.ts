@@ -106,6 +106,15 @@ describe('uploading', () => {
     expect(transfers).toHaveLength(0);
   });
 
+  test('files that were queued together wait for the server once', async () => {
+    await session.updateStatus({ isOffline: true });
+    await attachFile('first');
+    await attachFile('second');
+    await session.updateStatus({ isOffline: false });
+    await settleTransfer('resolve');
+    expect([transfers.length, session.waitUntilSaved.mock.calls.length]).toEqual([2, 1]);
+  });
+
   test("the FileStore's progress is published", async () => {
     await attachFile();
     transfers[0].onProgress(2);

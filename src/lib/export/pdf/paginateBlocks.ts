@@ -9,7 +9,7 @@ export function paginateBlocks(blocks: readonly Block[], pageHeight: number): Bl
   const pages: Block[][] = [];
   let group: Block[] = [];
   for (const block of blocks) {
-    group.push(block);
+    group.push(group.length === 0 ? block : { ...block, marginTop: 0 });
     if (block.keepsWithNext) continue;
     const page = pages.at(-1);
     if (page && getTotalHeight([...page, ...group]) <= pageHeight) page.push(...group);

@@ -6,11 +6,6 @@ import type { MapRegion } from '../exportTypes';
 
 /** Every length in this directory is in PDF points unless its name says otherwise. */
 export const PAGE_MARGINS = { horizontal: 40, top: 40, bottom: 52 } as const;
-/** A4: portrait for branches, landscape for slides. */
-export const PAGE_SIZES = {
-  branch: { width: 595, height: 842 },
-  slide: { width: 842, height: 595 },
-} as const;
 
 export const TEXT_STYLES = {
   title: { font: { weight: 'extraBold', size: 24 }, lineHeight: 32 },
@@ -23,7 +18,7 @@ export type TextStyleName = keyof typeof TEXT_STYLES;
 
 interface BlockBase {
   height: number;
-  /** Dropped at the top of a page. */
+  /** Dropped at the top of a page and after a heading. */
   marginTop: number;
   /** A heading never ends a page. */
   keepsWithNext: boolean;

@@ -9,11 +9,13 @@ import { getTopicLabel, truncateText } from '@/src/lib/model/text';
 import { copyDocument } from '../copyDocument';
 import { ExportLimitError, type ExportContext } from '../exportTypes';
 import { getTotalHeight, paginateBlocks } from './paginateBlocks';
-import { PAGE_MARGINS, PAGE_SIZES, TEXT_STYLES, type Block, type PdfPage, type SceneBlock } from './pdfTypes';
+import { PAGE_MARGINS, TEXT_STYLES, type Block, type PdfPage, type SceneBlock } from './pdfTypes';
 import { createFittedBlock, createSlicedBlocks, LEGIBLE_SCALE, SCENE_PADDING } from './sceneBlocks';
 import { listVisibleNodes, splitBranches } from './splitBranches';
 import { createDetailBlocks, createTextBlocks } from './textBlocks';
 
+const A4_PORTRAIT = { width: 595, height: 842 };
+const A4_LANDSCAPE = { width: 842, height: 595 };
 /** Every page is an image that stays in memory until the file is written. */
 const MAX_PAGE_COUNT = 500;
 const MIN_OVERVIEW_SCALE = 0.36;
@@ -25,7 +27,8 @@ const PATH_SEGMENT_LENGTH = 40;
 
 type PlanInput = Pick<ExportContext, 'document' | 'title' | 'layoutOptions' | 'options'>;
 /** `area` is the page without its margins. */
-type PlanContext = PlanInput & { area: Size };
+type PlanContext = PlanInput & { pageSize: Size; area: Size };
+type PageContent = Omit<PdfPage, 'footer'>;
 
 function requirePageCount(pageCount: number): void {
   if (pageCount <= MAX_PAGE_COUNT) return;
@@ -51,7 +54,7 @@ function createLayoutToDepth(
 }
 
 /** The title, above as many levels of the map as stay readable on one page. */
-function createOverviewBlocks(context: PlanContext): Block[] {
+function createOverview(context: PlanContext): { pages: PageContent[]; topicCount: number; scale: number } {
   const titleBlocks = createTextBlocks(context.title, 'title', context.area.width);
   const sceneSize = subtractHeight(context.area, getTotalHeight(titleBlocks));
   const createScene = (depth: number): SceneBlock =>
@@ -62,19 +65,18 @@ function createOverviewBlocks(context: PlanContext): Block[] {
     if (deeperScene.scale < MIN_OVERVIEW_SCALE) break;
     scene = deeperScene;
   }
-  return [...titleBlocks, scene];
+  const pages = createPages(context, [...titleBlocks, scene]);
+  return { pages, topicCount: listVisibleNodes(scene.layout).length, scale: scene.scale };
 }
 
-/** The nearest ancestors of a topic: "Launch › Research". */
-function describePath(document: MapDocument, topicId: string): string {
-  const labels = document
-    .getAncestorIds(topicId)
-    .slice(0, PATH_SEGMENT_COUNT)
-    .map((id) => {
-      const label = getTopicLabel(document.getTopic(id)?.text ?? '');
-      return label.length > PATH_SEGMENT_LENGTH ? `${truncateText(label, PATH_SEGMENT_LENGTH)}…` : label;
-    });
-  return labels.reverse().join(' › ');
+/** The nearest ancestors of a topic, as in "Research › Interviews". The root is implied. */
+function createPathBlocks({ document, area }: PlanContext, topicId: string): Block[] {
+  const ancestorIds = document.getAncestorIds(topicId).filter((id) => id !== ROOT_TOPIC_ID);
+  const labels = ancestorIds.slice(0, PATH_SEGMENT_COUNT).map((id) => {
+    const label = getTopicLabel(document.getTopic(id)?.text ?? '');
+    return label.length > PATH_SEGMENT_LENGTH ? `${truncateText(label, PATH_SEGMENT_LENGTH)}…` : label;
+  });
+  return labels.length === 0 ? [] : createTextBlocks(labels.reverse().join(' › '), 'path', area.width);
 }
 
 function createTopicDetails({ document, options, area }: PlanContext, topicId: string): Block[] {
@@ -91,11 +93,7 @@ function createBranchBlocks(context: PlanContext): Block[] {
   };
   const branchBlocks = splitBranches(document, layoutOptions, maxSize).flatMap((layout) => {
     const nodes = listVisibleNodes(layout);
-    const pathBlocks = createTextBlocks(
-      describePath(document, nodes[0]?.topic.id ?? ROOT_TOPIC_ID),
-      'path',
-      area.width,
-    );
+    const pathBlocks = createPathBlocks(context, nodes[0]?.topic.id ?? ROOT_TOPIC_ID);
     return [
       ...pathBlocks,
       ...createSlicedBlocks(layout, subtractHeight(area, getTotalHeight(pathBlocks))),
@@ -110,7 +108,7 @@ function createBranchBlocks(context: PlanContext): Block[] {
 
 function createSlideBlocks(context: PlanContext, topicId: string): Block[] {
   const layout = createLayoutToDepth(context, topicId, 1);
-  const pathBlocks = createTextBlocks(describePath(context.document, topicId), 'path', context.area.width);
+  const pathBlocks = createPathBlocks(context, topicId);
   const area = subtractHeight(context.area, getTotalHeight(pathBlocks));
   const detailBlocks = createTopicDetails(context, topicId);
   const detailHeight = Math.min(getTotalHeight(detailBlocks), area.height * MAX_SLIDE_NOTES_SHARE);
@@ -119,35 +117,49 @@ function createSlideBlocks(context: PlanContext, topicId: string): Block[] {
   return [...pathBlocks, ...sceneBlocks, ...detailBlocks];
 }
 
-/** Each section starts on a new page. */
-function createSections(context: PlanContext): Block[][] {
-  // With every branch laid out automatically to the right, pages read alike and can be cut between topics.
-  const oneSidedContext = {
-    ...context,
-    document: copyDocument(context.document, { side: 'right', x: 0, y: 0, collapsed: false }),
+function createContext(input: PlanInput, pageSize: Size): PlanContext {
+  const area = {
+    width: pageSize.width - 2 * PAGE_MARGINS.horizontal,
+    height: pageSize.height - PAGE_MARGINS.top - PAGE_MARGINS.bottom,
   };
-  if (context.options.pdfGrouping === 'branch')
-    return [createOverviewBlocks(context), createBranchBlocks(oneSidedContext)];
-  const slideIds = getSlideIds(context.document);
+  return { ...input, pageSize, area };
+}
+
+function createPages({ pageSize, area }: PlanContext, blocks: Block[]): PageContent[] {
+  return paginateBlocks(blocks, area.height).map((pageBlocks) => ({ size: pageSize, blocks: pageBlocks }));
+}
+
+/** Takes the orientation that shows more topics, or else the one that shows them larger. */
+function planOverviewPages(input: PlanInput): PageContent[] {
+  const landscape = createOverview(createContext(input, A4_LANDSCAPE));
+  if (input.options.pdfGrouping === 'slide') return landscape.pages;
+  const portrait = createOverview(createContext(input, A4_PORTRAIT));
+  const isPortraitBetter =
+    portrait.topicCount === landscape.topicCount
+      ? portrait.scale > landscape.scale
+      : portrait.topicCount > landscape.topicCount;
+  return isPortraitBetter ? portrait.pages : landscape.pages;
+}
+
+function planBodyPages(input: PlanInput): PageContent[] {
+  // With every branch laid out automatically to the right, pages read alike and can be cut between topics.
+  const document = copyDocument(input.document, { side: 'right', x: 0, y: 0, collapsed: false });
+  if (input.options.pdfGrouping === 'branch') {
+    const context = createContext({ ...input, document }, A4_PORTRAIT);
+    return createPages(context, createBranchBlocks(context));
+  }
+  const context = createContext({ ...input, document }, A4_LANDSCAPE);
+  const slideIds = getSlideIds(document);
   requirePageCount(slideIds.length);
-  return [
-    createOverviewBlocks(context),
-    ...slideIds.map((topicId) => createSlideBlocks(oneSidedContext, topicId)),
-  ];
+  return slideIds.flatMap((topicId) => createPages(context, createSlideBlocks(context, topicId)));
 }
 
 /** Throws ExportLimitError when the PDF would have too many pages. */
 export function planPages(input: PlanInput): PdfPage[] {
-  const size = PAGE_SIZES[input.options.pdfGrouping];
-  const area = {
-    width: size.width - 2 * PAGE_MARGINS.horizontal,
-    height: size.height - PAGE_MARGINS.top - PAGE_MARGINS.bottom,
-  };
-  const pages = createSections({ ...input, area }).flatMap((blocks) => paginateBlocks(blocks, area.height));
+  const pages = [...planOverviewPages(input), ...planBodyPages(input)];
   requirePageCount(pages.length);
-  return pages.map((blocks, index) => ({
-    size,
-    blocks,
+  return pages.map((page, index) => ({
+    ...page,
     footer: { title: input.title, pageLabel: `${index + 1} / ${pages.length}` },
   }));
 }

@@ -6,6 +6,7 @@ import type { SceneBlock } from './pdfTypes';
 
 /** Prints a topic's 14-unit text at almost 10 points. */
 export const LEGIBLE_SCALE = 0.7;
+const SCENE_MARGIN = 12;
 /** In map units. */
 export const SCENE_PADDING = 6;
 
@@ -26,7 +27,7 @@ function createSceneBlock(layout: MapLayout, region: Rect, scale: number): Scene
     region,
     scale,
     height,
-    marginTop: 0,
+    marginTop: SCENE_MARGIN,
     keepsWithNext: false,
     isCentered: false,
   };

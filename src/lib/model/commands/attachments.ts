@@ -1,7 +1,6 @@
 import { LIMITS } from '@/constants/limits';
 
 import { acceptCommand, refuseCommand, type CommandResult } from '../commandResult';
-import { formatFileSize } from '../fileSize';
 import type { MapDocument } from '../mapDocument';
 import { changeListPatch, createRecordPatch, deleteRecordPatch, type Patch } from '../patch';
 import { getAttachmentPath, type Attachment } from '../records';
@@ -12,7 +11,7 @@ import { REFUSALS } from './refusals';
 const MAX_FILE_NAME_LENGTH = 255;
 
 export const ATTACHMENT_REFUSALS = {
-  tooLarge: refuseCommand(`File larger than ${formatFileSize(LIMITS.fileSizeBytes)}`),
+  tooLarge: refuseCommand('File larger than 10 MB'),
   tooMany: refuseCommand(`A topic holds up to ${formatCount(LIMITS.filesPerTopic, 'file')}`),
   nameTooLong: refuseCommand(`File name longer than ${formatCount(MAX_FILE_NAME_LENGTH, 'character')}`),
 };
