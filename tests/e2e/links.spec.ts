@@ -4,7 +4,7 @@ import { createBranchData } from '@/tests/support/branchData';
 
 import { expect, test } from './support/fixtures';
 import { setAirplaneMode } from './support/network';
-import { openAttachedItems, openDetailsTab } from './support/topicDetails';
+import { openAttachedItems, openDetailsTab, openTopic } from './support/topicDetails';
 
 async function seedVenueTopic(admin, topicFields = {}) {
   const [owner, editor] = await Promise.all([seedAccount(admin), seedAccount(admin)]);
@@ -21,7 +21,7 @@ async function addLink(page, address) {
 
 test('a query and fragment reach the opener unchanged', async ({ admin, openApp }) => {
   const { owner, topicPath } = await seedVenueTopic(admin);
-  const page = await openApp(owner, topicPath);
+  const page = await openTopic(openApp, owner, topicPath);
   const openedUrls = [];
   await page.exposeFunction('recordOpenedUrl', (url) => openedUrls.push(url));
   await page.evaluate(() => void (window.open = window.recordOpenedUrl));
@@ -33,7 +33,10 @@ test('a query and fragment reach the opener unchanged', async ({ admin, openApp 
 
 test('two people adding a link at once keep both', async ({ admin, openApp }) => {
   const { owner, editor, topicPath } = await seedVenueTopic(admin);
-  const pages = await Promise.all([openApp(owner, topicPath), openApp(editor, topicPath)]);
+  const pages = await Promise.all([
+    openTopic(openApp, owner, topicPath),
+    openTopic(openApp, editor, topicPath),
+  ]);
   for (const page of pages) {
     await openDetailsTab(page, 'Links');
     await setAirplaneMode(page, true);
@@ -49,7 +52,7 @@ test('a filtered item of Everything attached leads to its topic', async ({ admin
     note: '<p>Ask for parking</p>',
     links: ['https://example.com'],
   });
-  const page = await openApp(owner, topicPath);
+  const page = await openTopic(openApp, owner, topicPath);
   await openAttachedItems(page);
   await expect(page.getByText('Ask for parking')).toBeVisible();
   await page.getByRole('radio', { name: 'Links' }).tap();

@@ -5,14 +5,20 @@ import { createBranchData } from '@/tests/support/branchData';
 
 import { tapTopic } from './support/canvas';
 import { expect, test } from './support/fixtures';
-import { closeSheet, getNoteInput, openDetailsTab, selectDetailsTab } from './support/topicDetails';
+import {
+  closeSheet,
+  getNoteInput,
+  openDetailsTab,
+  openTopic,
+  selectDetailsTab,
+} from './support/topicDetails';
 
 /** Opens the Note tab of the topic "Venue", which has a sibling "Budget". */
 async function openNote({ admin, openApp }, note = '') {
   const owner = await seedAccount(admin);
   const content = createBranchData(['Offsite', '  Venue', '  Budget'], { Venue: { note } });
   const { mapId, topicIdsByText } = await seedMap(admin.db, { owner, content });
-  const page = await openApp(owner, `/map/${mapId}?topic=${topicIdsByText.Venue}`);
+  const page = await openTopic(openApp, owner, `/map/${mapId}?topic=${topicIdsByText.Venue}`);
   await openDetailsTab(page, 'Note');
   const getTopicRef = (text = 'Venue') => admin.db.doc(`maps/${mapId}/topics/${topicIdsByText[text]}`);
   return {
@@ -64,6 +70,30 @@ test('the selected text becomes a link', async ({ admin, openApp }) => {
   await page.getByLabel('Address').fill('example.com/?a=1&b=2#c');
   await page.getByRole('button', { name: 'Add', exact: true }).tap();
   await expect.poll(readNote).toBe('<p><a href="https://example.com/?a=1&b=2#c">Rooms</a></p>');
+});
+
+test('Unlink removes the link at the cursor', async ({ admin, openApp }) => {
+  const { page, input, readNote } = await openNote(
+    { admin, openApp },
+    '<p><a href="https://example.com">Rooms</a></p>',
+  );
+  await input.getByText('Rooms').tap();
+  await tapFormatControl(page, 'Unlink', 'button');
+  await expect.poll(readNote).toBe('<p>Rooms</p>');
+});
+
+test('pasted text loses its colour, and typing continues after it', async ({ admin, openApp }) => {
+  const { page, input, readNote } = await openNote({ admin, openApp }, '<p>End</p>');
+  await input.tap();
+  await page.keyboard.press('Home');
+  await page.evaluate(() => {
+    const html = new Blob(['<span style="color:#000">Black</span>'], { type: 'text/html' });
+    return navigator.clipboard.write([new ClipboardItem({ 'text/html': html })]);
+  });
+  await page.keyboard.press('ControlOrMeta+v');
+  await expect(input).toHaveJSProperty('innerHTML', '<p>BlackEnd</p>');
+  await page.keyboard.type('!');
+  await expect.poll(readNote).toBe('<p>Black!End</p>');
 });
 
 test('ticking a checklist item without typing is saved', async ({ admin, openApp }) => {
@@ -123,7 +153,7 @@ test("a teammate's change leaves the text being typed alone", async ({ admin, op
   await page.keyboard.type('Mine');
   await expect.poll(readNote).toBe('<p>Mine</p>');
   await writeTeammateNote('<p>Theirs</p>');
-  await expect(page.getByText('A teammate changed this note')).toBeVisible();
+  await expect(page.getByRole('button', { name: "Show teammate's edit" })).toBeVisible();
   await page.keyboard.type(' too');
   await expect.poll(readNote).toBe('<p>Mine too</p>');
 });

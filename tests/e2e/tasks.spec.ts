@@ -6,7 +6,7 @@ import { createBranchData } from '@/tests/support/branchData';
 import { getTopic } from './support/canvas';
 import { expect, test } from './support/fixtures';
 import { setAirplaneMode } from './support/network';
-import { closeSheet, openDetailsTab } from './support/topicDetails';
+import { closeSheet, openDetailsTab, openTopic } from './support/topicDetails';
 
 /** Sam owns the map and Ana edits it. With `task`, the folded-away topic "Venue" has a task assigned to Sam. */
 async function seedVenueTask(admin, task) {
@@ -41,7 +41,7 @@ test('Acceptance 7: an overdue task is listed under Overdue and opens its select
 
 test('a date set in Auckland turns overdue at midnight in Los Angeles', async ({ admin, openApp }) => {
   const { sam, ana, readTask, topicPath } = await seedVenueTask(admin, {});
-  const aucklandPage = await openApp(ana, topicPath, { timezoneId: 'Pacific/Auckland' });
+  const aucklandPage = await openTopic(openApp, ana, topicPath, { timezoneId: 'Pacific/Auckland' });
   await openDetailsTab(aucklandPage, 'Task');
   await aucklandPage.getByRole('radio', { name: 'Pick date' }).tap();
   await aucklandPage.getByLabel('Due date').fill('2024-01-15');
@@ -68,7 +68,7 @@ test('a tick made offline shows at once and is sent on reconnect', async ({ admi
 
 test('a task added offline is in My Tasks after a restart', async ({ admin, openApp }) => {
   const { sam, topicPath } = await seedVenueTask(admin);
-  const page = await openApp(sam, topicPath);
+  const page = await openTopic(openApp, sam, topicPath);
   await openDetailsTab(page, 'Task');
   await setAirplaneMode(page, true);
   await page.getByRole('button', { name: 'Add task' }).tap();
@@ -85,7 +85,7 @@ test('a task that a teammate assigns appears without a refresh', async ({ admin,
   const { sam, ana, topicPath } = await seedVenueTask(admin, {});
   const anaPage = await openApp(ana, '/tasks');
   await expect(anaPage.getByRole('heading', { name: 'No tasks yet' })).toBeVisible();
-  const samPage = await openApp(sam, topicPath);
+  const samPage = await openTopic(openApp, sam, topicPath);
   await openDetailsTab(samPage, 'Task');
   await samPage.getByRole('radio', { name: 'Ana Lee' }).tap();
   await expect(anaPage.getByRole('checkbox', { name: 'Venue' })).toBeVisible({ timeout: 40_000 });

@@ -132,6 +132,14 @@ test("a teammate's change waits until the input loses the focus", () => {
   expect(getInput()).toHaveProp('defaultValue', '<html><p>Theirs</p></html>');
 });
 
+test("a teammate's change can be shown on request while the input has the focus", () => {
+  const { document } = renderNoteTab();
+  emitInputEvent('inputFocus');
+  applyTeammateNote(document, '<p>Theirs</p>');
+  fireEvent.press(screen.getByRole('button', { name: "Show teammate's edit" }));
+  expect(getInput()).toHaveProp('defaultValue', '<html><p>Theirs</p></html>');
+});
+
 test('a note over the limit is not saved, and the limit is named', () => {
   const { submittedPatches } = renderNoteTab();
   typeNote(OVERSIZED_NOTE);

@@ -10,6 +10,7 @@ import {
   getNoteInput,
   openAttachedItems,
   openDetailsTab,
+  openTopic,
   selectDetailsTab,
 } from '@/tests/e2e/support/topicDetails';
 import { createBranchData } from '@/tests/support/branchData';
@@ -60,6 +61,7 @@ async function seedLaunchMap(admin) {
   return {
     sam,
     viewer,
+    demoteJo: () => admin.db.doc(`maps/${mapId}/members/${jo.userId}`).update({ role: 'viewer' }),
     getTopicPath: (text) => `/map/${mapId}?topic=${topicIdsByText[text]}`,
     writeNote: (text, note) =>
       admin.db
@@ -78,7 +80,7 @@ async function captureTabs(page, tabNames, stateName) {
 
 test('Topic Details, empty and with errors', async ({ admin, openApp }) => {
   const { sam, getTopicPath } = await seedLaunchMap(admin);
-  const page = await openApp(sam, getTopicPath('Spring launch'));
+  const page = await openTopic(openApp, sam, getTopicPath('Spring launch'));
   await openDetailsTab(page, 'Note');
   await captureTabs(page, ['Note', 'Task', 'Links'], 'empty');
 
@@ -97,19 +99,19 @@ test('Topic Details, empty and with errors', async ({ admin, openApp }) => {
 
 test('Topic Details, full', async ({ admin, openApp }) => {
   const { sam, getTopicPath, writeNote } = await seedLaunchMap(admin);
-  const page = await openApp(sam, getTopicPath('User interviews'));
+  const page = await openTopic(openApp, sam, getTopicPath('User interviews'));
   await openDetailsTab(page, 'Note');
   await captureTabs(page, ['Links', 'Task', 'Note'], 'full');
 
   await page.getByText('Adding a topic must take one tap').tap();
   await writeNote('User interviews', '<p>Rewritten</p>');
-  await expect(page.getByText('A teammate changed this note')).toBeVisible();
+  await expect(page.getByRole('button', { name: "Show teammate's edit" })).toBeVisible();
   await captureScreen(page, 'details-note-teammate-change');
 });
 
 test('Everything attached, and an overdue task', async ({ admin, openApp }) => {
   const { sam, getTopicPath } = await seedLaunchMap(admin);
-  const page = await openApp(sam, getTopicPath('Spring launch'));
+  const page = await openTopic(openApp, sam, getTopicPath('Spring launch'));
   await openAttachedItems(page);
   await captureScreen(page, 'attached-all');
   await page.getByLabel('Search everything attached').fill('zebra');
@@ -119,6 +121,29 @@ test('Everything attached, and an overdue task', async ({ admin, openApp }) => {
   await page.getByRole('dialog').getByRole('button', { name: 'Book the venue' }).tap();
   await page.getByRole('radio', { name: /\d/ }).tap();
   await captureScreen(page, 'details-task-overdue');
+});
+
+test('the note editor fails to load, then loads on retry', async ({ admin, openApp }) => {
+  const { sam, getTopicPath } = await seedLaunchMap(admin);
+  const page = await openTopic(openApp, sam, getTopicPath('User interviews'));
+  await page.route(/NoteTab/, (route) => route.abort());
+  await openDetailsTab(page, 'Note');
+  await expect(page.getByText("Couldn't load the note editor")).toBeVisible();
+  await captureScreen(page, 'details-note-load-failed');
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Retry' }).tap();
+  await expect(getNoteInput(page)).toBeVisible();
+});
+
+test('a task change that the server refuses', async ({ admin, openApp }) => {
+  const { sam, getTopicPath, demoteJo } = await seedLaunchMap(admin);
+  const page = await openTopic(openApp, sam, getTopicPath('User interviews'));
+  await openDetailsTab(page, 'Task');
+  // Jo stops being an editor while the assignment is on its way.
+  await page.route(/documents:commit/, (route) => demoteJo().then(() => route.continue()), { times: 1 });
+  await page.getByRole('radio', { name: 'Jo Okafor' }).tap();
+  await expect(page.getByText('Some changes could not be saved').first()).toBeVisible();
+  await captureScreen(page, 'details-task-refused');
 });
 
 test('Everything attached, empty', async ({ admin, openApp }) => {
@@ -131,7 +156,7 @@ test('Everything attached, empty', async ({ admin, openApp }) => {
 
 test('Topic Details, read-only', async ({ admin, openApp }) => {
   const { viewer, getTopicPath } = await seedLaunchMap(admin);
-  const page = await openApp(viewer, getTopicPath('Spring launch'));
+  const page = await openTopic(openApp, viewer, getTopicPath('Spring launch'));
   for (const [itemName, tabNames, stateName] of [
     ['What we heard', ['Note', 'Links', 'Task'], 'read-only'],
     ['Pricing survey', ['Note', 'Links'], 'read-only-empty'],

@@ -8,7 +8,6 @@ import { Badge } from '@/src/components/Badge';
 import { useTabBarClearance } from '@/src/components/Screen';
 import { getTaskKey, groupMyTasks, type TaskGroup } from '@/src/lib/model/myTasks';
 import type { ListedTask } from '@/src/lib/tasks/useMyTasks';
-import { useTaskToggle } from '@/src/lib/tasks/useTaskToggle';
 import { useToday } from '@/src/lib/tasks/useToday';
 
 import { MyTaskRow } from './MyTaskRow';
@@ -37,7 +36,6 @@ function GroupHeading({ group }: { group: TaskGroup<ListedTask> }): ReactElement
 
 export function MyTaskList({ tasks }: { tasks: ListedTask[] }): ReactElement {
   const today = useToday();
-  const toggleTask = useTaskToggle();
   const paddingBottom = useTabBarClearance();
   const entries = useMemo(
     () =>
@@ -55,11 +53,10 @@ export function MyTaskList({ tasks }: { tasks: ListedTask[] }): ReactElement {
       renderItem={({ item: { group, task } }) =>
         task ? (
           <MyTaskRow
-            task={task}
+            {...task}
             today={today}
             isFirst={task === group.tasks[0]}
             isLast={task === group.tasks.at(-1)}
-            onToggle={toggleTask}
           />
         ) : (
           <GroupHeading group={group} />

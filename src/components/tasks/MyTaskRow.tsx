@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/constants/tokens';
@@ -9,20 +9,26 @@ import { RECORD_DEFAULTS } from '@/src/lib/model/records';
 import { PRIORITY_LABELS } from '@/src/lib/model/taskPriority';
 import { getTopicLabel } from '@/src/lib/model/text';
 import type { ListedTask } from '@/src/lib/tasks/useMyTasks';
+import { useTaskToggle } from '@/src/lib/tasks/useTaskToggle';
 
 import { DueDateLabel } from './DueDateLabel';
 import { TaskCheckmark } from './TaskCheckmark';
 
-interface MyTaskRowProps {
-  task: ListedTask;
+interface MyTaskRowProps extends ListedTask {
   today: string;
   /** The list is virtualised, so each row draws its own part of the group's card. */
   isFirst: boolean;
   isLast: boolean;
-  onToggle: (task: ListedTask) => void;
 }
 
-export function MyTaskRow({ task, today, isFirst, isLast, onToggle }: MyTaskRowProps): ReactElement {
+/** Takes the task's fields as props, so that a refreshed list re-renders only the rows that changed. */
+export const MyTaskRow = memo(function MyTaskRow({
+  today,
+  isFirst,
+  isLast,
+  ...task
+}: MyTaskRowProps): ReactElement {
+  const toggleTask = useTaskToggle();
   const { mapId, mapTitle, topicId, priority, done } = task;
   const title = getTopicLabel(task.topicText);
   const hasDefaultPriority = priority === RECORD_DEFAULTS.tasks.priority;
@@ -32,7 +38,7 @@ export function MyTaskRow({ task, today, isFirst, isLast, onToggle }: MyTaskRowP
         role="checkbox"
         aria-label={title}
         aria-checked={done}
-        onPress={() => onToggle(task)}
+        onPress={() => toggleTask(task)}
         style={styles.checkbox}
       >
         <TaskCheckmark done={done} />
@@ -54,7 +60,7 @@ export function MyTaskRow({ task, today, isFirst, isLast, onToggle }: MyTaskRowP
       </Touchable>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

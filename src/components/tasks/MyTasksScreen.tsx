@@ -26,7 +26,7 @@ export function MyTasksScreen(): ReactElement {
         <EmptyState
           headline="No tasks yet"
           accentSuffix="yet"
-          message="Select a topic and tap Attach to make it a task. Yours from every map gather here."
+          message="Tasks assigned to you on any map show up here. To add one, select a topic and tap Attach."
           action={{ label: 'Go to My Maps', onPress: () => router.navigate('/') }}
         />
       );

@@ -1,4 +1,12 @@
-import { useCallback, useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import type {
   EnrichedTextInputInstance,
@@ -8,7 +16,6 @@ import type {
 } from 'react-native-enriched-html';
 
 import { spacing } from '@/constants/tokens';
-import { Button } from '@/src/components/Button';
 import { Chip, ChipRow } from '@/src/components/Chip';
 import { IconButton } from '@/src/components/IconButton';
 import { Notice } from '@/src/components/Notice';
@@ -24,6 +31,8 @@ import { NoteInput } from './NoteInput';
 import { NoteSaveStatus } from './NoteSaveStatus';
 import { FormatVariantChips, NoteToolbar } from './NoteToolbar';
 
+const EMPTY_SELECTION: OnChangeSelectionEvent = { start: 0, end: 0, text: '' };
+
 export interface NoteEditorHandle {
   /** Await it before unmounting the editor: iOS reports no change while an IME composition is open. */
   finishEditing(): Promise<void>;
@@ -36,16 +45,22 @@ export interface NoteEditorProps {
 
 export function NoteEditor({ ref, topicId }: NoteEditorProps): ReactElement {
   const inputRef = useRef<EnrichedTextInputInstance>(null);
-  const selectionRef = useRef<OnChangeSelectionEvent>({ start: 0, end: 0, text: '' });
+  const selectionRef = useRef(EMPTY_SELECTION);
   const [isFocused, setIsFocused] = useState(false);
-  const [formats, setFormats] = useState<OnChangeStateEvent | null>(null);
+  const [reportedFormats, setReportedFormats] = useState<OnChangeStateEvent | null>(null);
   const [detectedLink, setDetectedLink] = useState<OnLinkDetected | null>(null);
   const isDialogOpen = useIsDialogOpen();
   const { draft, editingRun, status, isOutdated, handleInputChange } = useNoteDraft(
     topicId,
     isFocused || isDialogOpen,
   );
+  const formats = isFocused ? reportedFormats : null;
   const selectedLink = formats?.link.isActive && detectedLink?.url ? detectedLink : null;
+
+  // A range from the previous input can be out of bounds in the new one.
+  useEffect(() => {
+    selectionRef.current = EMPTY_SELECTION;
+  }, [editingRun]);
 
   useImperativeHandle(ref, () => ({
     async finishEditing() {
@@ -63,9 +78,6 @@ export function NoteEditor({ ref, topicId }: NoteEditorProps): ReactElement {
     },
     [draft],
   );
-  const handleSelectionChange = useCallback((selection: OnChangeSelectionEvent): void => {
-    selectionRef.current = selection;
-  }, []);
 
   // A checkbox or a toolbar button can change the note before the input has the focus.
   function handleTouchStart(): boolean {
@@ -92,16 +104,28 @@ export function NoteEditor({ ref, topicId }: NoteEditorProps): ReactElement {
     draft.loadStoredNote();
   }
 
+  function renderContextChips(): ReactElement {
+    if (isOutdated && isFocused) return <Chip label="Show teammate's edit" onPress={showStoredNote} />;
+    if (!selectedLink) return <FormatVariantChips formats={formats} onToggleFormat={toggleFormat} />;
+    const { url, start, end } = selectedLink;
+    return (
+      <>
+        <Chip label="Open" onPress={() => openLink(normalizeLink(url) ?? url)} />
+        <Chip label="Unlink" onPress={() => inputRef.current?.removeLink(start, end)} />
+      </>
+    );
+  }
+
   return (
     <View style={styles.editor} onStartShouldSetResponderCapture={handleTouchStart}>
       <NoteInput
         key={editingRun.id}
         inputRef={inputRef}
+        selectionRef={selectionRef}
         sanitizedHtml={editingRun.html}
         onChangeHtml={handleInputChange}
         onChangeFocus={handleFocusChange}
-        onChangeFormats={setFormats}
-        onChangeSelection={handleSelectionChange}
+        onChangeFormats={setReportedFormats}
         onLinkDetected={setDetectedLink}
       />
       {/* A browser would move the focus to a pressed button, which closes its keyboard. */}
@@ -115,30 +139,9 @@ export function NoteEditor({ ref, topicId }: NoteEditorProps): ReactElement {
               message="Formatting counts too. Shorten it to save your changes."
             />
           )}
-          {isOutdated && isFocused && (
-            <Notice
-              icon="people-outline"
-              title="A teammate changed this note"
-              message="If you keep typing, their version goes to Recovered."
-              action={<Button label="Show" variant="outline" size="pill" onPress={showStoredNote} />}
-            />
-          )}
           <ChipRow>
             <NoteSaveStatus status={status} />
-            {selectedLink ? (
-              <>
-                <Chip
-                  label="Open"
-                  onPress={() => openLink(normalizeLink(selectedLink.url) ?? selectedLink.url)}
-                />
-                <Chip
-                  label="Unlink"
-                  onPress={() => inputRef.current?.removeLink(selectedLink.start, selectedLink.end)}
-                />
-              </>
-            ) : (
-              <FormatVariantChips formats={formats} onToggleFormat={toggleFormat} />
-            )}
+            {renderContextChips()}
             {isFocused && (
               <IconButton
                 icon="chevron-down"
