@@ -14,7 +14,10 @@ export function useLaunchAction(): void {
   const hasTopic = useDocumentValue((document) => Boolean(topicId && document.getTopic(topicId)));
 
   useEffect(() => {
-    if (topicId && hasTopic && isComplete) editor.goToTopic(topicId);
+    if (!topicId) return;
+    // Until the topic has loaded, the toolbar must not act on another one.
+    if (hasTopic && isComplete) editor.goToTopic(topicId);
+    else editor.selectTopic(null);
   }, [editor, topicId, hasTopic, isComplete]);
 
   useEffect(() => {
