@@ -18,7 +18,7 @@ import {
   waitForInvitationPath,
 } from './support/sharing';
 import { createNewUserEmail, signInWithCode } from './support/signIn';
-import { closeSheet } from './support/topicDetails';
+import { closeSheet, openTopic } from './support/topicDetails';
 import { tapCenter } from './support/touch';
 
 /** Sends a well-formed rename straight to Firestore with the account's own token. Resolves with the HTTP status. */
@@ -127,7 +127,7 @@ test('a visitor folds and presents a published map on a desktop', async ({ admin
 
 test('a viewer reads details, folds, searches and presents without writing', async ({ admin, openApp }) => {
   const map = await seedTeamMap(admin);
-  const page = await openApp(map.viewer, `${map.path}?topic=${map.topicIdsByText.Research}`);
+  const page = await openTopic(openApp, map.viewer, `${map.path}?topic=${map.topicIdsByText.Research}`);
   await tapCenter(page.getByTestId('badge-note'));
   await expect(page.getByText('Budget is confidential')).toBeVisible();
   await closeSheet(page);
@@ -192,6 +192,7 @@ for (const [cause, revokeAccess] of Object.entries(ACCESS_LOSSES)) {
     const map = await seedTeamMap(admin);
     const page = await openApp(map.editor, map.path);
     await expect.poll(() => isStoredOnDevice(page, 'Budget is confidential')).toBe(true);
+    await expect.poll(() => isStoredOnDevice(page, map.viewer.email)).toBe(true);
 
     await revokeAccess(map, openApp);
     await expect(page.getByText('You no longer have access to this map.')).toBeVisible();
@@ -223,6 +224,7 @@ test('one invitation reaches an account at once, and a new address through its m
   const account = await seedAccount(admin);
   const newAddress = createNewUserEmail();
   const accountPage = await openApp(account);
+  await expect(accountPage.getByRole('heading', { name: 'No maps yet' })).toBeVisible();
   const ownerPage = await openApp(map.owner, map.path);
   const sheet = await openShareSheet(ownerPage);
   await sheet.getByRole('radio', { name: 'Viewer' }).tap();
