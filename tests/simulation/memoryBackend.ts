@@ -28,6 +28,7 @@ export class MemoryBackend {
   commitCount = 0;
   mapLimit = Infinity;
   maxCommitWrites = 500;
+  notifiesListeners = true;
   /** How long before its commit a write is stamped. */
   getStampAgeMs = () => 0;
 
@@ -203,7 +204,7 @@ export class MemoryBackend {
   }
 
   private notifyListeners() {
-    this.listeners.forEach((listener) => listener());
+    if (this.notifiesListeners) this.listeners.forEach((listener) => listener());
   }
 
   private buildPage(query, entries, deliveredEntries = entries) {

@@ -7,8 +7,8 @@ const VIEW_RECOVERED = { label: 'View', onPress: () => router.navigate('/recover
 
 const NOTICE_MESSAGES: Record<SyncNotice, string> = {
   'changes-refused': 'Some changes could not be saved',
-  'topic-deleted': 'That topic was deleted. Your text is kept under Recovered.',
-  'map-limit': 'Your plan has no room for your new map. It waits under Recovered.',
+  'topic-deleted': 'Topic deleted. Your text is in Recovered.',
+  'map-limit': 'Map limit reached. Your new map is in Recovered.',
   'storage-full':
     'This device is out of storage. Free up space, or keep Offshoot open until your changes sync.',
 };

@@ -96,6 +96,18 @@ describe('listeners', () => {
     expect(editor.document.getTopic('C')).toBeDefined();
   });
 
+  test('that miss a write while being attached are followed by a read that delivers it', async () => {
+    const sync = await createSyncFixture();
+    const owner = await sync.launchClient('owner');
+    const editor = await sync.launchClient('editor', { mapId: null });
+    editor.openMap(MAP_ID);
+    await sync.backend.clock.advance(200);
+    sync.backend.notifiesListeners = false;
+    addChild(owner, 'C');
+    await sync.runUntilIdle();
+    expect(editor.document.getTopic('C')).toBeDefined();
+  });
+
   test('end when the last session is released', async () => {
     const sync = await createSyncFixture();
     (await sync.launchClient('owner')).closeMap();

@@ -1,6 +1,7 @@
 import type { Entity, MapRecord } from '@/src/lib/model/records';
 
-import type { RecordPage, RecordPosition, SyncServer, Unsubscribe } from '../syncServer';
+import type { SyncDependencies } from '../syncDependencies';
+import type { RecordPage, RecordPosition, Unsubscribe } from '../syncServer';
 
 /** A write is stamped before it commits, so it can become visible after writes with a later `updatedAt`. */
 export const WATERMARK_MARGIN_MS = 120_000;
@@ -8,6 +9,7 @@ export const WATERMARK_MARGIN_MS = 120_000;
 /** The SDK's cost for one change grows with the number of results that a listener holds. */
 const LISTENER_LIMIT = 100;
 const PAGE_SIZE = 500;
+const VERIFICATION_DELAY_MS = 1_000;
 
 export interface CollectionFeedOptions {
   mapId: string;
@@ -29,10 +31,12 @@ export class CollectionFeed {
   canMissWrites = false;
 
   private unsubscribe: Unsubscribe | undefined;
+  private cancelVerification: (() => void) | undefined;
+  private snapshotCount = 0;
   private isStopped = false;
 
   constructor(
-    private readonly server: SyncServer,
+    private readonly dependencies: SyncDependencies,
     private readonly options: CollectionFeedOptions,
   ) {
     const { watermark } = options;
@@ -42,13 +46,27 @@ export class CollectionFeed {
   stop(): void {
     this.isStopped = true;
     this.unsubscribe?.();
+    this.cancelVerification?.();
   }
 
   private listenAfter(after: RecordPosition): void {
+    const { clock, server } = this.dependencies;
     const { mapId, entity, onError } = this.options;
-    this.unsubscribe = this.server.watchRecords(
+    const initialSnapshotCount = this.snapshotCount;
+    const next = (page: RecordPage): void => {
+      this.cancelVerification?.();
+      if (this.snapshotCount === initialSnapshotCount && !page.isFull) {
+        this.cancelVerification = clock.schedule(
+          () => this.verifyFirstSnapshot(after).catch(onError),
+          VERIFICATION_DELAY_MS,
+        );
+      }
+      this.snapshotCount += 1;
+      this.handleSnapshot(page);
+    };
+    this.unsubscribe = server.watchRecords(
       { mapId, entity, after, limit: LISTENER_LIMIT },
-      { next: (page) => this.handleSnapshot(page), error: onError },
+      { next, error: onError },
     );
   }
 
@@ -65,15 +83,32 @@ export class CollectionFeed {
     }
   }
 
+  /**
+   * A write that commits while a listener is being attached can go unreported until the collection's next
+   * change, as measured on the Firestore emulator. One read of the same range delivers it.
+   */
+  private async verifyFirstSnapshot(after: RecordPosition): Promise<void> {
+    const { snapshotCount } = this;
+    const { records } = await this.fetchPage(after);
+    // A snapshot that arrived meanwhile may be newer than the page.
+    if (!this.isStopped && this.snapshotCount === snapshotCount) this.options.onRecords(records);
+  }
+
   private async fetchPagesAfter(start: RecordPosition): Promise<void> {
-    const { mapId, entity, startedAt, onRecords } = this.options;
+    const { startedAt, onRecords } = this.options;
     let page: RecordPage = { records: [], end: start, isFull: true };
-    while (page.isFull && !this.isStopped) {
-      page = await this.server.fetchRecords({ mapId, entity, after: page.end, limit: PAGE_SIZE });
+    while (page.isFull) {
+      page = await this.fetchPage(page.end);
       if (!this.isStopped) onRecords(page.records);
+      // Merging the last echo of a closed map stops the feed.
+      if (this.isStopped) return;
     }
-    if (this.isStopped) return;
     this.canMissWrites = page.end.updatedAt > startedAt - WATERMARK_MARGIN_MS;
     this.listenAfter(page.end);
+  }
+
+  private fetchPage(after: RecordPosition): Promise<RecordPage> {
+    const { mapId, entity } = this.options;
+    return this.dependencies.server.fetchRecords({ mapId, entity, after, limit: PAGE_SIZE });
   }
 }

@@ -121,7 +121,7 @@ export class MapSubscription {
   private startFeed(entity: Entity, startedAt: number): CollectionFeed {
     const { watermarks } = this.copy.state;
     let loadedIds = watermarks[entity] === undefined ? new Set<string>() : null;
-    return new CollectionFeed(this.dependencies.server, {
+    return new CollectionFeed(this.dependencies, {
       mapId: this.mapId,
       entity,
       watermark: watermarks[entity],
