@@ -144,6 +144,7 @@ test.describe('sign-out', () => {
 test('signing in after requesting deletion offers to cancel it', async ({ admin, openApp }) => {
   const account = await seedAccount(admin);
   const page = await openApp(account, '/account');
+  await expect(page.getByText(account.email)).toBeVisible();
   await getButton(page, 'Delete account').click();
   await getButton(page, 'Delete my account').click();
   await tapDialogButton(page, 'Delete');

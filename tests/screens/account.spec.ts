@@ -119,7 +119,8 @@ test('sign-out with an unsent change', async ({ admin, openApp }) => {
 
 test('sessions that the server ended', async ({ admin, openApp }) => {
   const account = await seedAccount(admin);
-  const page = await openApp(account);
+  const page = await openApp(account, '/account');
+  await expect(page.getByText(account.email)).toBeVisible();
   await getUserRef(admin.db, account.userId).delete();
   await captureWithText(page, 'This account was deleted', 'account-deleted');
   await stubRevokedSession(page);
