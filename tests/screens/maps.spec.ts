@@ -95,7 +95,7 @@ test('My Maps from empty to a map refused for the limit', async ({ admin, openAp
   await seedTitledMaps(admin.db, account, ['Garden', 'Reading list', 'Budget']);
   await setAirplaneMode(page, false);
   await expect(page.getByText('1 item in Recovered')).toBeVisible();
-  await expect(page.getByText('It waits under Recovered')).toBeHidden();
+  await expect(page.getByRole('button', { name: 'View', exact: true })).toBeHidden();
   await captureScreen(page, 'maps-recovered-notice');
 });
 

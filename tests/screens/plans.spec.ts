@@ -5,6 +5,14 @@ import { seedTitledMaps, tapDialogButton } from '../e2e/support/mapList';
 import { setAirplaneMode } from '../e2e/support/network';
 import { captureScreen } from './support/captureScreen';
 
+test('the trial offer after sign-up', async ({ admin, openApp }) => {
+  const page = await openApp(await seedAccount(admin, { displayName: '' }));
+  await page.getByRole('button', { name: 'Continue' }).tap();
+  await page.getByRole('button', { name: 'Skip' }).tap();
+  await expect(page.getByRole('button', { name: 'Try Personal free for 14 days' })).toBeVisible();
+  await captureScreen(page, 'first-run-trial');
+});
+
 test('Plans at the map limit', async ({ admin, openApp }) => {
   const account = await seedAccount(admin);
   await seedTitledMaps(admin.db, account, ['Garden', 'Reading list', 'Budget']);
