@@ -3,7 +3,7 @@ import type { ViewProps } from 'react-native';
 
 import type { MapTheme } from '@/constants/mapThemes';
 import { BRANCH_WIDTH } from '@/src/lib/canvas/scene';
-import { getCornerRadius, getTopicColors, getTopicShape } from '@/src/lib/canvas/topicAppearance';
+import { getCornerRadius, getSurfaceColors, getTopicShape } from '@/src/lib/canvas/topicAppearance';
 import type { PlacedTopic } from '@/src/lib/model/layout/layoutNode';
 
 import { GlidingView, type SurfaceStyle } from './GlidingView';
@@ -27,7 +27,7 @@ export function TopicBody({
   opacity,
   ...viewProps
 }: TopicBodyProps): ReactElement {
-  const colors = getTopicColors(theme, placed);
+  const colors = getSurfaceColors(theme, placed);
   const isLine = getTopicShape(theme, placed) === 'line';
   const borderWidth = isLine ? 0 : renderScale;
   const style: SurfaceStyle = { opacity, backgroundColor: colors.fill, borderColor: colors.border };
@@ -43,7 +43,9 @@ export function TopicBody({
     <GlidingView {...viewProps} frame={placed} renderScale={renderScale} style={style}>
       <TopicContent
         box={placed.node.box}
-        colors={colors}
+        theme={theme}
+        fill={colors.fill}
+        textColor={placed.node.topic.textColor}
         renderScale={renderScale}
         borderWidth={borderWidth}
       />

@@ -1,7 +1,8 @@
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { TopicColors } from '@/src/lib/canvas/topicAppearance';
+import type { MapTheme } from '@/constants/mapThemes';
+import { getContentColors, type ContentColors } from '@/src/lib/canvas/topicAppearance';
 import { isKnownIcon } from '@/src/lib/canvas/topicIcons';
 import type { BadgeKind } from '@/src/lib/model/layout/topicBadges';
 import { BADGE_FONT, BADGE_METRICS, LEADING_SLOT, type TopicBox } from '@/src/lib/model/layout/topicBox';
@@ -9,7 +10,7 @@ import { BADGE_FONT, BADGE_METRICS, LEADING_SLOT, type TopicBox } from '@/src/li
 import { Icon, type IconName } from '../Icon';
 import { CanvasText } from './CanvasText';
 
-const BADGE_STYLES: Record<BadgeKind, { icon: IconName; tone: keyof TopicColors }> = {
+const BADGE_STYLES: Record<BadgeKind, { icon: IconName; tone: keyof ContentColors }> = {
   dueDate: { icon: 'calendar-clear-outline', tone: 'muted' },
   overdue: { icon: 'alert-circle-outline', tone: 'danger' },
   progress: { icon: 'checkmark-done-outline', tone: 'muted' },
@@ -31,15 +32,25 @@ interface IconSlot {
 
 interface TopicContentProps {
   box: TopicBox;
-  colors: TopicColors;
+  theme: MapTheme;
+  fill: string;
+  textColor: string | null;
   renderScale: number;
   /** Width of the parent's left and top border, by which absolute children are offset. */
   borderWidth: number;
 }
 
 /** The tick box, icon, text and badges of a topic, at the positions that hit testing also uses. */
-export function TopicContent({ box, colors, renderScale, borderWidth }: TopicContentProps): ReactElement {
+export const TopicContent = memo(function TopicContent({
+  box,
+  theme,
+  fill,
+  textColor,
+  renderScale,
+  borderWidth,
+}: TopicContentProps): ReactElement {
   const { metrics, checkbox, icon } = box;
+  const colors = getContentColors(theme, fill, textColor);
   const unit = renderScale * box.fontScale;
   const inset = borderWidth / unit;
   const leadingSlot = {
@@ -124,4 +135,4 @@ export function TopicContent({ box, colors, renderScale, borderWidth }: TopicCon
       })}
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { isTopicDimmed, type Scene } from '@/src/lib/canvas/scene';
@@ -33,23 +33,28 @@ export function TopicLayer({
   underlay,
   overlay,
 }: TopicLayerProps): ReactElement {
-  const { theme, spotlightTopicId } = scene;
+  const { topics, theme, spotlightTopicId } = scene;
+  const topicViews = useMemo(
+    () =>
+      topics.map((placed) => (
+        <TopicView
+          key={placed.id}
+          placed={placed}
+          theme={theme}
+          renderScale={renderScale}
+          isSelected={placed.id === selectedTopicId}
+          isDimmed={placed.id === draggedTopicId || isTopicDimmed(placed, spotlightTopicId)}
+          onAccessibilityAction={onAccessibilityAction}
+        />
+      )),
+    [topics, theme, renderScale, selectedTopicId, draggedTopicId, spotlightTopicId, onAccessibilityAction],
+  );
   return (
     // The key remounts the views at a new render scale, where they would otherwise glide to their new offsets.
     <View key={renderScale} style={[canvasStyles.origin, { transform: [{ scale: 1 / renderScale }] }]}>
       {underlay}
       <View role="tree" aria-label="Topics" style={canvasStyles.origin}>
-        {scene.topics.map((placed) => (
-          <TopicView
-            key={placed.id}
-            placed={placed}
-            theme={theme}
-            renderScale={renderScale}
-            isSelected={placed.id === selectedTopicId}
-            isDimmed={placed.id === draggedTopicId || isTopicDimmed(placed, spotlightTopicId)}
-            onAccessibilityAction={onAccessibilityAction}
-          />
-        ))}
+        {topicViews}
       </View>
       {scene.curves.map((curve) => (
         <ConnectionLabel

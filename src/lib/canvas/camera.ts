@@ -23,6 +23,10 @@ export function clampScale(scale: number): number {
   return Math.min(ZOOM_RANGE.max, Math.max(ZOOM_RANGE.min, scale));
 }
 
+export function isSameCamera(first: CameraState, second: CameraState): boolean {
+  return first.x === second.x && first.y === second.y && first.scale === second.scale;
+}
+
 export function convertScreenToMap(point: Point, camera: CameraState, viewport: Size): Point {
   'worklet';
   return {

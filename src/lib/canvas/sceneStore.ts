@@ -1,22 +1,16 @@
 import type { MapTheme } from '@/constants/mapThemes';
 import { getConnectionCurves, type ConnectionCurve } from '@/src/lib/model/layout/connectionCurve';
 import { getContentBounds } from '@/src/lib/model/layout/contentBounds';
-import {
-  containsRect,
-  getDistance,
-  inflateRect,
-  sortByDistance,
-  type Rect,
-} from '@/src/lib/model/layout/geometry';
+import { containsRect, inflateRect, sortByDistance, type Rect } from '@/src/lib/model/layout/geometry';
 import type { PlacedTopic } from '@/src/lib/model/layout/layoutNode';
 import { MapLayout, type LayoutOptions } from '@/src/lib/model/layout/mapLayout';
 import type { MapDocument } from '@/src/lib/model/mapDocument';
 
-import { getVisibleRect, type Viewport } from './camera';
+import { getVisibleRect, isSameCamera, type Viewport } from './camera';
 import { getInitialCamera } from './cameraTargets';
 import type { CameraState } from './canvasTypes';
 import { anchorLayout } from './layoutAnchor';
-import { deferMounts, MOUNT_BUDGETS } from './mountBudget';
+import { deferMounts, deferOffScreenWork, MOUNT_BUDGETS } from './mountBudget';
 import { buildScene, getRenderScale, type Scene } from './scene';
 
 /** Screen points that are drawn beyond each edge of the viewport. */
@@ -47,6 +41,8 @@ export class SceneStore {
   readonly layout: MapLayout;
   /** The JavaScript thread's copy of the camera. */
   camera: CameraState;
+  /** Relative to the layout's origin. */
+  private reportedCamera: CameraState;
   private curves: ConnectionCurve[];
   /** The snapshot's scene before any of its topics were deferred. */
   private completeScene: Scene;
@@ -69,9 +65,10 @@ export class SceneStore {
     this.revision = document.revision;
     this.curves = getConnectionCurves(this.layout);
     this.camera = getInitialCamera(this.layout, settings.viewport, savedCamera);
+    this.reportedCamera = this.camera;
     this.completeScene = this.buildCompleteScene();
     this.snapshot = {
-      scene: deferMounts(this.completeScene, [], MOUNT_BUDGETS.editing, this.camera),
+      scene: deferOffScreenWork(this.completeScene, [], this.getRegion(0)),
       renderScale: getRenderScale(this.camera.scale),
     };
   }
@@ -91,7 +88,7 @@ export class SceneStore {
       this.layout.invalidateAll();
       this.handleLayoutChange();
     }
-    this.scheduleDeferredMounts();
+    this.scheduleSettle();
     const unsubscribe = document.subscribe(({ topicIds, parentIds }) => {
       this.layout.invalidateTopics([...topicIds, ...parentIds]);
       this.handleLayoutChange();
@@ -122,8 +119,7 @@ export class SceneStore {
   }
 
   setCamera = (camera: CameraState): void => {
-    if (camera.x === this.camera.x && camera.y === this.camera.y && camera.scale === this.camera.scale)
-      return;
+    if (isSameCamera(camera, this.camera)) return;
     this.camera = camera;
     this.isMoving = true;
     this.scheduleSettle();
@@ -147,7 +143,6 @@ export class SceneStore {
 
   private handleLayoutChange(selectedTopicId = this.settings.selectedTopicId): void {
     const { topics } = this.completeScene;
-    const previousOrigin = this.layout.origin;
     anchorLayout(this.layout, [
       ...(this.preferredAnchor ? [this.preferredAnchor] : []),
       ...topics.filter(({ id }) => id === selectedTopicId),
@@ -156,7 +151,6 @@ export class SceneStore {
     this.revision = this.layout.document.revision;
     this.curves = getConnectionCurves(this.layout);
     this.redrawScene();
-    if (getDistance(previousOrigin, this.layout.origin) > 0) this.scheduleSettle();
   }
 
   private getRegion(margin: number): Rect {
@@ -189,42 +183,43 @@ export class SceneStore {
 
   private scheduleSettle(): void {
     clearTimeout(this.settleTimer);
-    if (!this.isPinching) this.settleTimer = setTimeout(() => this.settleCamera(), SETTLE_DELAY_MS);
+    this.settleTimer = this.isPinching ? undefined : setTimeout(() => this.settleScene(), SETTLE_DELAY_MS);
   }
 
-  private settleCamera(): void {
-    const { x, y, scale } = this.camera;
-    const { origin } = this.layout;
-    if (this.isMoving) this.requestFrame();
+  private settleScene(): void {
+    this.settleTimer = undefined;
     this.isMoving = false;
     this.preferredAnchor = undefined;
-    this.scheduleDeferredMounts();
-    this.onCameraSettle?.({ x: x - origin.x, y: y - origin.y, scale });
-  }
-
-  private scheduleDeferredMounts(): void {
-    if (this.snapshot.scene.deferredTopics.length > 0 && this.getFrameMountBudget() > 0) this.requestFrame();
+    this.requestFrame();
+    const { origin } = this.layout;
+    const camera = { ...this.camera, x: this.camera.x - origin.x, y: this.camera.y - origin.y };
+    if (!isSameCamera(camera, this.reportedCamera)) this.onCameraSettle?.(camera);
+    this.reportedCamera = camera;
   }
 
   private requestFrame(): void {
     this.frameRequest ??= requestAnimationFrame(() => {
       this.frameRequest = undefined;
       if (this.isSceneStale()) this.completeScene = this.buildCompleteScene();
-      this.publishScene(this.getFrameMountBudget());
+      const mountBudget = this.getFrameMountBudget();
+      const mountedTopics = this.snapshot.scene.topics;
+      const scene = deferMounts(this.completeScene, mountedTopics, mountBudget, this.camera);
+      if (scene.deferredTopics.length > 0 && mountBudget > 0) this.requestFrame();
+      // A frame that may not mount does not unmount either, which leaves it only the vector layer to update.
+      this.publishScene(mountBudget > 0 ? scene : { ...scene, topics: mountedTopics });
     });
   }
 
   private redrawScene(): void {
     this.completeScene = this.buildCompleteScene();
-    this.publishScene(this.isPinching ? 0 : MOUNT_BUDGETS.editing);
+    // A running timer is not restarted, so that a stream of edits cannot postpone the deferred work for ever.
+    if (this.settleTimer === undefined) this.scheduleSettle();
+    this.publishScene(deferOffScreenWork(this.completeScene, this.snapshot.scene.topics, this.getRegion(0)));
   }
 
-  private publishScene(mountBudget: number): void {
-    this.snapshot = {
-      scene: deferMounts(this.completeScene, this.snapshot.scene.topics, mountBudget, this.camera),
-      renderScale: this.isMoving ? this.snapshot.renderScale : getRenderScale(this.camera.scale),
-    };
-    this.scheduleDeferredMounts();
+  private publishScene(scene: Scene): void {
+    const renderScale = this.isMoving ? this.snapshot.renderScale : getRenderScale(this.camera.scale);
+    this.snapshot = { scene, renderScale };
     this.listeners.forEach((listener) => listener());
   }
 }

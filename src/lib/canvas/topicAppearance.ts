@@ -5,9 +5,7 @@ import { TOPIC_SHAPES, type TopicShape } from '@/src/lib/model/records';
 
 const RECTANGLE_CORNER_RADIUS = 3;
 
-export interface TopicColors {
-  fill: string;
-  border: string;
+export interface ContentColors {
   text: string;
   muted: string;
   danger: string;
@@ -38,7 +36,7 @@ export function getCornerRadius(theme: MapTheme, placed: PlacedTopic): number {
     : RECTANGLE_CORNER_RADIUS;
 }
 
-function getSurfaceColors(theme: MapTheme, placed: PlacedTopic): Pick<TopicColors, 'fill' | 'border'> {
+export function getSurfaceColors(theme: MapTheme, placed: PlacedTopic): { fill: string; border: string } {
   const { fillColor } = placed.node.topic;
   const lineColor = placed.depth === 0 ? theme.rootFill : getBranchColor(theme, placed.branchIndex);
   if (getTopicShape(theme, placed) === 'line')
@@ -49,15 +47,16 @@ function getSurfaceColors(theme: MapTheme, placed: PlacedTopic): Pick<TopicColor
 }
 
 /** Every content colour is readable on the fill, except a text colour that the user chose. */
-export function getTopicColors(theme: MapTheme, placed: PlacedTopic): TopicColors {
-  const { fill, border } = getSurfaceColors(theme, placed);
+export function getContentColors(
+  theme: MapTheme,
+  fill: string,
+  chosenTextColor: string | null,
+): ContentColors {
   const contrastColors = getContrastColors(fill);
   const ensureReadable = (color: string): string =>
     getContrastRatio(fill, color) >= MIN_TEXT_CONTRAST ? color : contrastColors.text;
   return {
-    fill,
-    border,
-    text: placed.node.topic.textColor ?? ensureReadable(theme.textColor),
+    text: chosenTextColor ?? ensureReadable(theme.textColor),
     muted: ensureReadable(theme.mutedColor),
     danger: ensureReadable(contrastColors.danger),
     warning: ensureReadable(contrastColors.warning),

@@ -83,6 +83,20 @@ describe('mounting', () => {
     expect(getMountedIds(store)).toEqual(expect.arrayContaining(visibleIds));
   });
 
+  test('an edit updates the topics on screen at once, and the margin afterwards', () => {
+    const document = createLargeDocument();
+    const store = createTestStore(document);
+    moveCameraTo(store, 'A50');
+    jest.runAllTimers();
+    const isUpToDate = (topicId) =>
+      store.getSnapshot().scene.topics.find(({ id }) => id === topicId).y ===
+      store.layout.getPlacedTopic(topicId).y;
+    document.applyPatches(addTopic(document, 'new', { parentId: 'A', index: 51 }).patches);
+    expect(['A55', 'A59'].map(isUpToDate)).toEqual([true, false]);
+    jest.runAllTimers();
+    expect(isUpToDate('A59')).toBe(true);
+  });
+
   test('views are redrawn at the new scale only when the pinch has ended', () => {
     const store = createTestStore(createLargeDocument());
     store.setPinching(true);

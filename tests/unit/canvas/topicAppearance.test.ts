@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { DEFAULT_MAP_THEME, getMapTheme, MAP_THEMES } from '@/constants/mapThemes';
-import { getTopicColors, getTopicShape } from '@/src/lib/canvas/topicAppearance';
+import { getContentColors, getSurfaceColors, getTopicShape } from '@/src/lib/canvas/topicAppearance';
 import { getContrastRatio } from '@/src/lib/model/colorContrast';
 import { createTestDocument } from '@/tests/support/branchData';
 import { createTestLayout, EVERYWHERE } from '@/tests/support/layout';
@@ -18,7 +18,8 @@ describe.each(MAP_THEMES)('theme $name', (theme) => {
     fc.assert(
       fc.property(fc.option(anyColor), fc.constantFrom(null, 'line', 'rounded'), (fillColor, shape) => {
         for (const placed of placeTopics({ fillColor, shape })) {
-          const { fill, border, ...contentColors } = getTopicColors(theme, placed);
+          const { fill } = getSurfaceColors(theme, placed);
+          const contentColors = getContentColors(theme, fill, null);
           const ratios = Object.values(contentColors).map((color) => getContrastRatio(fill, color));
           expect(Math.min(...ratios)).toBeGreaterThanOrEqual(4.5);
         }
@@ -34,8 +35,7 @@ describe.each(MAP_THEMES)('theme $name', (theme) => {
 });
 
 test('a chosen text colour is kept, even without contrast', () => {
-  const [root] = placeTopics({ fillColor: '#FFFFFF', textColor: '#FEFEFE' });
-  expect(getTopicColors(DEFAULT_MAP_THEME, root).text).toBe('#FEFEFE');
+  expect(getContentColors(DEFAULT_MAP_THEME, '#FFFFFF', '#FEFEFE').text).toBe('#FEFEFE');
 });
 
 test('an unknown shape draws as the default', () => {
