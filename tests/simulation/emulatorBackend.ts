@@ -1,3 +1,5 @@
+import assert from 'node:assert/strict';
+
 import { FieldValue } from 'firebase-admin/firestore';
 import { setLogLevel } from 'firebase/firestore';
 
@@ -77,7 +79,9 @@ export class EmulatorBackend {
 export async function runEmulatorSimulation(admin, seed: number, stepCount: number) {
   const backend = new EmulatorBackend(admin);
   try {
-    return await runSimulation(backend, EMULATOR_SETTINGS, seed, stepCount);
+    const counts = await runSimulation(backend, EMULATOR_SETTINGS, seed, stepCount);
+    assert(counts.appliedOpCount > 0, 'No op was applied: the emulators were too slow to load the map');
+    return counts;
   } finally {
     await backend.close();
   }
