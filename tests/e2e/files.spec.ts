@@ -23,7 +23,7 @@ const test = baseTest.extend({
   seeded: async ({ admin }, provideFixture) => provideFixture(await seedFilesTopic(admin)),
   openFilesTab: async ({ openApp, seeded }, provideFixture) => {
     await provideFixture(async (role = 'owner') => {
-      const page = await openApp(seeded[role], seeded.topicPath);
+      const page = await openApp(seeded[role], seeded.mapPath);
       await showFilesTab(page);
       return page;
     });
@@ -49,8 +49,8 @@ async function saveAttachment(page, index = 0) {
   return downloadFile(page);
 }
 
-async function restartApp(page, { topicPath }) {
-  await page.goto(topicPath);
+async function restartApp(page, { mapPath }) {
+  await page.goto(mapPath);
   await showFilesTab(page);
 }
 

@@ -7,6 +7,10 @@ import { ExportSheet } from '@/src/components/export/ExportSheet';
 
 import { renderWithFiles } from './support/renderWithFiles';
 
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 

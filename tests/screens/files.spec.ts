@@ -27,8 +27,8 @@ async function throttleUploads(page) {
 }
 
 test('files of an editor', async ({ admin, openApp }) => {
-  const { owner, topicPath } = await seedFilesTopic(admin);
-  const page = await openApp(owner, topicPath);
+  const { owner, mapPath } = await seedFilesTopic(admin);
+  const page = await openApp(owner, mapPath);
   await showFilesTab(page);
   await captureScreen(page, 'files-empty');
 
@@ -76,8 +76,8 @@ test('files of an editor', async ({ admin, openApp }) => {
 });
 
 test('files of a viewer', async ({ admin, openApp }) => {
-  const { owner, viewer, topicPath } = await seedFilesTopic(admin);
-  const [ownerPage, page] = await Promise.all([openApp(owner, topicPath), openApp(viewer, topicPath)]);
+  const { owner, viewer, mapPath } = await seedFilesTopic(admin);
+  const [ownerPage, page] = await Promise.all([openApp(owner, mapPath), openApp(viewer, mapPath)]);
   await showFilesTab(page);
   await captureScreen(page, 'files-read-only-empty');
 

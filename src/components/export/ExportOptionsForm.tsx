@@ -55,7 +55,7 @@ export function ExportOptionsForm({ options, onChange }: ExportOptionsFormProps)
         <ListRow
           icon="document-text-outline"
           title="Include notes and links"
-          action={
+          trailing={
             <Toggle
               label="Include notes and links"
               value={options.pdfIncludesNotes}
@@ -72,7 +72,7 @@ export function ExportOptionsForm({ options, onChange }: ExportOptionsFormProps)
       <ListRow
         icon="git-network-outline"
         title="Unfold all branches"
-        action={
+        trailing={
           <Toggle
             label="Unfold all branches"
             value={options.unfoldsBranches}

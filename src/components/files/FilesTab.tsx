@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LIMITS } from '@/constants/limits';
 import { spacing } from '@/constants/tokens';
 import { useCanEdit, useDocumentValue, useEditor } from '@/src/lib/editor/editorContext';
+import { closeImageViewer } from '@/src/lib/files/imageViewer';
 import { useFilePicker } from '@/src/lib/files/useFilePicker';
 import { formatFileSize } from '@/src/lib/model/fileSize';
 import { formatCount } from '@/src/lib/model/text';
@@ -33,6 +34,8 @@ export function FilesTab({ topicId }: { topicId: string }): ReactElement {
   const attachments = useDocumentValue((document) => document.getAttachments(topicId));
   const { refusals, dismissRefusals, showSourceMenu } = useFilePicker(topicId);
   const canAdd = canEdit && hasFileStore;
+  // The viewer is mounted above every screen, so it would stay open after access to the map is lost.
+  useEffect(() => closeImageViewer, []);
 
   return (
     <View style={styles.tab}>

@@ -21,11 +21,11 @@ export async function seedFilesTopic(admin) {
     seedAccount(admin),
     seedAccount(admin, { displayName: 'Ana Lee' }),
   ]);
-  const content = createBranchData(['Spring launch', '  User interviews'], {
+  const content = createBranchData(['User interviews'], {
     'User interviews': { links: ['https://example.com/'] },
   });
-  const { mapId, topicIdsByText } = await seedMap(admin.db, { owner, viewers: [viewer], content });
-  return { owner, viewer, mapId, topicPath: `/map/${mapId}?topic=${topicIdsByText['User interviews']}` };
+  const { mapId } = await seedMap(admin.db, { owner, viewers: [viewer], content, title: 'Spring launch' });
+  return { owner, viewer, mapId, mapPath: `/map/${mapId}` };
 }
 
 export function createUploadFile(name: string, buffer = Buffer.from(name), mimeType = 'text/plain') {
