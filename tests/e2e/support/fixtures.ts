@@ -4,6 +4,7 @@ import { connectAdmin, type AdminClient } from '@/dev/adminClient';
 import type { Identity } from '@/functions/src/shared/maps';
 
 import { createSignedInStorageState } from './authState';
+import { trackFirestoreChannels } from './firestoreChannels';
 import { setNavigatorOnline } from './network';
 
 /** What the browser and the Firestore SDK log for a failed request, which tests cause on purpose. */
@@ -32,11 +33,12 @@ export const test = baseTest.extend<TestFixtures, { admin: AdminClient }>({
   },
 
   openApp: async ({ admin, browser, consoleErrors }, provideFixture) => {
-    const contexts = [];
+    const cleanups = [];
     await provideFixture(async (account, path = '/', options = {}) => {
       const storageState = account ? await createSignedInStorageState(admin, account.userId) : undefined;
       const context = await browser.newContext({ storageState, ...options });
-      contexts.push(context);
+      const terminateChannels = trackFirestoreChannels(context);
+      cleanups.push(() => context.close().then(terminateChannels));
       // Keeps Fast Refresh from reloading the page when the tests run against `npm run dev`.
       await context.routeWebSocket(/\/(hot|message)/, () => undefined);
       const page = await context.newPage();
@@ -49,7 +51,7 @@ export const test = baseTest.extend<TestFixtures, { admin: AdminClient }>({
       await page.goto(path);
       return page;
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(cleanups.map((cleanUp) => cleanUp()));
   },
 });
 
