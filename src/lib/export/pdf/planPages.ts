@@ -1,7 +1,6 @@
 import { createStaticLayout } from '@/src/lib/canvas/staticLayout';
 import type { Size } from '@/src/lib/model/layout/geometry';
 import type { MapLayout } from '@/src/lib/model/layout/mapLayout';
-import type { MapDocument } from '@/src/lib/model/mapDocument';
 import { ROOT_TOPIC_ID } from '@/src/lib/model/records';
 import { getSlideIds } from '@/src/lib/model/slides';
 import { getTopicLabel, truncateText } from '@/src/lib/model/text';
