@@ -3,6 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, effects, radii, sizes, spacing } from '@/constants/tokens';
+import { useIsSheetOpen } from '@/src/lib/overlays/sheets';
 import { dismissToast, useToastStore } from '@/src/lib/overlays/toasts';
 
 import { AppText } from '../AppText';
@@ -18,6 +19,8 @@ const TOP_OFFSET = 64;
 export function ToastHost(): ReactElement | null {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
+  // A sheet's own header starts at TOP_OFFSET.
+  const topOffset = useIsSheetOpen() ? spacing.sm : TOP_OFFSET;
   useEffect(() => {
     if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -31,7 +34,7 @@ export function ToastHost(): ReactElement | null {
 
   const { message, tone, action } = toast;
   return (
-    <View style={[styles.container, { top: insets.top + TOP_OFFSET }]}>
+    <View style={[styles.container, { top: insets.top + topOffset }]}>
       <Entrance key={message} role="status" style={styles.toast}>
         <View style={styles.message}>
           {tone === 'success' && <Icon name="checkmark-circle" size={20} tone="accent" />}
