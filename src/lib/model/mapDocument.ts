@@ -64,7 +64,7 @@ export class MapDocument {
     connections: new Map(),
     recovered: new Map(),
   };
-  private readonly tree = new TopicTree((topicId) => this.getTopic(topicId));
+  private readonly tree = new TopicTree();
   private readonly branchStatsCache = new Map<string, BranchStats>();
   private readonly listeners = new Set<(change: DocumentChange) => void>();
   private isPartial = false;
@@ -188,11 +188,12 @@ export class MapDocument {
     this.setRecords([...updates.values()]);
   }
 
-  /** Stores the records and notifies subscribers once. */
+  /** Stores the records and notifies subscribers once. Of several updates to one record, the last wins. */
   setRecords(updates: readonly RecordUpdate[]): void {
     if (updates.length === 0) return;
     const topicIds = new Set<string>();
-    const movedTopicIds: string[] = [];
+    const movedTopics: Topic[] = [];
+    const removedTopicIds: string[] = [];
     const entities = new Set<Entity>();
     for (const { entity, id, record } of updates) {
       const records: Map<string, MapRecord> = this.records[entity];
@@ -204,15 +205,18 @@ export class MapDocument {
       if (entity === 'topics') {
         topicIds.add(id);
         this.topicCount += Number(isLive(record)) - Number(isLive(previous));
-        if (hasTopicMoved(previous as Topic | undefined, record as Topic | undefined)) movedTopicIds.push(id);
+        if (!isLive(record)) removedTopicIds.push(id);
+        else if (hasTopicMoved(previous as Topic | undefined, record as Topic))
+          movedTopics.push(record as Topic);
       } else if (entity === 'tasks') {
         topicIds.add(id);
       } else {
         this.indexRecord(entity, id, previous, record).forEach((topicId) => topicIds.add(topicId));
       }
     }
-    const parentIds = this.tree.updateTopics(movedTopicIds, !this.isPartial);
-    this.invalidateBranchStats([...topicIds, ...parentIds]);
+    const stillRemovedIds = removedTopicIds.filter((topicId) => !this.getTopic(topicId));
+    const parentIds = this.tree.updateTopics(movedTopics, stillRemovedIds, !this.isPartial);
+    if (this.branchStatsCache.size > 0) this.invalidateBranchStats([...topicIds, ...parentIds]);
     this.revision += 1;
     const change = { topicIds, parentIds, entities };
     [...this.listeners].forEach((listener) => listener(change));
@@ -242,7 +246,6 @@ export class MapDocument {
   }
 
   private invalidateBranchStats(topicIds: string[]): void {
-    if (this.branchStatsCache.size === 0) return;
     const visitedIds = new Set<string>();
     for (const topicId of topicIds) {
       for (let id: string | null = topicId; id !== null && !visitedIds.has(id); id = this.getParentId(id)) {
@@ -253,10 +256,8 @@ export class MapDocument {
   }
 }
 
-function hasTopicMoved(previous: Topic | undefined, next: Topic | undefined): boolean {
+function hasTopicMoved(previous: Topic | undefined, next: Topic): boolean {
   return (
-    previous?.parentId !== next?.parentId ||
-    previous?.order !== next?.order ||
-    isLive(previous) !== isLive(next)
+    !previous || previous.deleted || previous.parentId !== next.parentId || previous.order !== next.order
   );
 }

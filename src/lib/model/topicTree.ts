@@ -2,9 +2,33 @@ import { ROOT_TOPIC_ID, type Topic } from './records';
 
 const NO_IDS: readonly string[] = [];
 
-type TopicLookup = (topicId: string) => Topic | undefined;
+interface TreeNode {
+  readonly id: string;
+  storedParentId: string | null;
+  order: number;
+  isRemoved: boolean;
+  /** The parent after repair. */
+  parent: TreeNode | undefined;
+  children: TreeNode[];
+  childIds: readonly string[];
+  /** The number of the last walk towards the root that passed this node. */
+  walkNumber: number;
+}
 
-export function compareSiblings(first: Topic, second: Topic): number {
+function createNode(id: string): TreeNode {
+  return {
+    id,
+    storedParentId: null,
+    order: 0,
+    isRemoved: false,
+    parent: undefined,
+    children: [],
+    childIds: NO_IDS,
+    walkNumber: 0,
+  };
+}
+
+function compareSiblings(first: TreeNode, second: TreeNode): number {
   return first.order - second.order || (first.id < second.id ? -1 : 1);
 }
 
@@ -14,98 +38,101 @@ export function compareSiblings(first: Topic, second: Topic): number {
  * an orphan, and the smallest id of a cycle, become children of the root.
  */
 export class TopicTree {
-  private readonly parentIdByTopicId = new Map<string, string>();
-  private readonly childIdsByParentId = new Map<string, readonly string[]>();
-  private repairedIds = new Set<string>();
-
-  constructor(private readonly getLiveTopic: TopicLookup) {}
+  private readonly root = createNode(ROOT_TOPIC_ID);
+  private readonly nodes = new Map([[ROOT_TOPIC_ID, this.root]]);
+  private repairedNodes = new Set<TreeNode>();
+  private walkCount = 0;
 
   getParentId(topicId: string): string | null {
-    return this.parentIdByTopicId.get(topicId) ?? null;
+    return this.nodes.get(topicId)?.parent?.id ?? null;
   }
 
   getChildIds(topicId: string): readonly string[] {
-    return this.childIdsByParentId.get(topicId) ?? NO_IDS;
+    return this.nodes.get(topicId)?.childIds ?? NO_IDS;
   }
 
   isRepaired(topicId: string): boolean {
-    return this.repairedIds.has(topicId);
+    const node = this.nodes.get(topicId);
+    return node !== undefined && this.repairedNodes.has(node);
   }
 
   /**
-   * Re-indexes topics whose parentId, order or liveness changed and returns the ids whose child list changed.
+   * Re-indexes topics that were added, moved, reordered or removed, and returns the ids whose child list changed.
    * With `attachOrphans` false, orphans stay unreachable because their parents may not have loaded yet.
    */
-  updateTopics(changedIds: Iterable<string>, attachOrphans: boolean): Set<string> {
-    const reorderedIds = new Set(changedIds);
-    const candidateIds = new Set([...reorderedIds, ...this.repairedIds]);
-    for (const topicId of reorderedIds) {
-      if (!this.getLiveTopic(topicId)) this.getChildIds(topicId).forEach((id) => candidateIds.add(id));
+  updateTopics(
+    movedTopics: readonly Topic[],
+    removedIds: readonly string[],
+    attachOrphans: boolean,
+  ): Set<string> {
+    const changedParents = new Set<TreeNode>();
+    const candidates = [...this.repairedNodes];
+    for (const topic of movedTopics) {
+      if (topic.id === ROOT_TOPIC_ID) continue;
+      const node = this.nodes.get(topic.id) ?? createNode(topic.id);
+      this.nodes.set(topic.id, node);
+      node.storedParentId = topic.parentId;
+      node.order = topic.order;
+      if (node.parent) changedParents.add(node.parent);
+      candidates.push(node);
     }
-    this.repairedIds = this.findTopicsToRepair(candidateIds);
-    this.repairedIds.forEach((topicId) => candidateIds.add(topicId));
+    for (const topicId of removedIds) {
+      const node = this.nodes.get(topicId);
+      if (!node || node === this.root) continue;
+      this.nodes.delete(topicId);
+      node.isRemoved = true;
+      candidates.push(node);
+      node.children.forEach((child) => candidates.push(child));
+    }
+    this.repairedNodes = this.findNodesToRepair(candidates);
 
-    const addedIdsByParentId = new Map<string, string[]>();
-    const getAddedIds = (parentId: string): string[] => {
-      const addedIds = addedIdsByParentId.get(parentId) ?? [];
-      addedIdsByParentId.set(parentId, addedIds);
-      return addedIds;
-    };
-    for (const topicId of candidateIds) {
-      const previousParentId = this.getParentId(topicId);
-      const parentId = this.resolveParentId(topicId, attachOrphans);
-      if (parentId === previousParentId && !reorderedIds.has(topicId)) continue;
-      if (previousParentId !== null) getAddedIds(previousParentId);
-      if (parentId === null) {
-        this.parentIdByTopicId.delete(topicId);
-      } else if (parentId !== previousParentId) {
-        this.parentIdByTopicId.set(topicId, parentId);
-        getAddedIds(parentId).push(topicId);
-      }
+    const repairParent = attachOrphans ? this.root : undefined;
+    for (const node of [...candidates, ...this.repairedNodes]) {
+      const parent = this.repairedNodes.has(node) ? repairParent : this.getStoredParent(node);
+      if (parent === node.parent) continue;
+      if (node.parent) changedParents.add(node.parent);
+      if (parent) changedParents.add(parent);
+      node.parent = parent;
+      parent?.children.push(node);
     }
-    addedIdsByParentId.forEach((addedIds, parentId) => this.rebuildChildIds(parentId, addedIds));
-    return new Set(addedIdsByParentId.keys());
+
+    const changedParentIds = new Set<string>();
+    for (const parent of changedParents) {
+      parent.children = parent.children.filter((child) => child.parent === parent).sort(compareSiblings);
+      parent.childIds = parent.children.map((child) => child.id);
+      changedParentIds.add(parent.id);
+    }
+    return changedParentIds;
   }
 
-  private resolveParentId(topicId: string, attachOrphans: boolean): string | null {
-    const topic = this.getLiveTopic(topicId);
-    if (!topic || topicId === ROOT_TOPIC_ID) return null;
-    if (!this.repairedIds.has(topicId)) return topic.parentId;
-    return attachOrphans ? ROOT_TOPIC_ID : null;
+  private getStoredParent(node: TreeNode): TreeNode | undefined {
+    return node.isRemoved || node.storedParentId === null ? undefined : this.nodes.get(node.storedParentId);
   }
 
-  private findTopicsToRepair(candidateIds: Set<string>): Set<string> {
-    const repairedIds = new Set<string>();
-    const visitedIds = new Set<string>([ROOT_TOPIC_ID]);
-    for (const candidateId of candidateIds) {
-      const path: string[] = [];
-      let topic = this.getLiveTopic(candidateId);
-      while (topic && !visitedIds.has(topic.id)) {
-        visitedIds.add(topic.id);
-        path.push(topic.id);
-        const parent = topic.parentId === null ? undefined : this.getLiveTopic(topic.parentId);
-        if (!parent && topic.parentId !== ROOT_TOPIC_ID) repairedIds.add(topic.id);
-        topic = parent;
+  /** Walks from each candidate towards the root, passing every node at most once. */
+  private findNodesToRepair(candidates: TreeNode[]): Set<TreeNode> {
+    const repairedNodes = new Set<TreeNode>();
+    const firstWalkNumber = this.walkCount + 1;
+    for (const candidate of candidates) {
+      if (candidate.isRemoved) continue;
+      this.walkCount += 1;
+      let node: TreeNode | undefined = candidate;
+      while (node && node !== this.root && node.walkNumber < firstWalkNumber) {
+        node.walkNumber = this.walkCount;
+        const parent = this.getStoredParent(node);
+        if (!parent) repairedNodes.add(node);
+        node = parent;
       }
-      const cycleStart = topic ? path.indexOf(topic.id) : -1;
-      if (cycleStart >= 0) {
-        repairedIds.add(path.slice(cycleStart).reduce((smallest, id) => (id < smallest ? id : smallest)));
-      }
+      if (node?.walkNumber === this.walkCount) repairedNodes.add(this.findSmallestInCycle(node));
     }
-    return repairedIds;
+    return repairedNodes;
   }
 
-  private rebuildChildIds(parentId: string, addedIds: string[]): void {
-    const children: Topic[] = [];
-    for (const topicId of [...this.getChildIds(parentId), ...addedIds]) {
-      const topic = this.getLiveTopic(topicId);
-      if (topic && this.getParentId(topicId) === parentId) children.push(topic);
+  private findSmallestInCycle(start: TreeNode): TreeNode {
+    let smallest = start;
+    for (let node = this.getStoredParent(start); node && node !== start; node = this.getStoredParent(node)) {
+      if (node.id < smallest.id) smallest = node;
     }
-    if (children.length === 0) {
-      this.childIdsByParentId.delete(parentId);
-      return;
-    }
-    const sortedIds = children.sort(compareSiblings).map((topic) => topic.id);
-    this.childIdsByParentId.set(parentId, sortedIds);
+    return smallest;
   }
 }

@@ -108,3 +108,15 @@ test('branch statistics follow a task change in a descendant', () => {
   document.applyPatches([updateRecordPatch('tasks', 'B', { done: true })]);
   expect(document.getBranchStats('root').doneTaskCount).toBe(1);
 });
+
+test.each([
+  { deletedValues: [false, true], expectedIds: [] },
+  { deletedValues: [true, false], expectedIds: ['A'] },
+])('the last update to a topic in one batch wins: $deletedValues', ({ deletedValues, expectedIds }) => {
+  const topic = createTestDocument(['Root', '  A']).getTopic('A');
+  const document = createRootDocument('Root');
+  document.setRecords(
+    deletedValues.map((deleted) => ({ entity: 'topics', id: 'A', record: { ...topic, deleted } })),
+  );
+  expect(document.getChildIds('root')).toEqual(expectedIds);
+});
