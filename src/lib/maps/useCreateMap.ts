@@ -1,4 +1,4 @@
-import { router, useSegments } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useRef } from 'react';
 
 import { reportError } from '@/src/lib/errorReporting';
@@ -25,8 +25,7 @@ export function useCreateMap(): (newMap?: NewMap) => Promise<string | null> {
   const requestMapCapacity = useMapCapacity();
   const copyAttachments = useAttachmentCopier();
   const isCreatingRef = useRef(false);
-  // From Import or another map's editor, the new map replaces that screen, so that Back leads to My Maps.
-  const navigationMethod = useSegments()[0] === '(tabs)' ? 'push' : 'replace';
+  const navigation = useNavigation();
 
   async function enqueueMap({ title = '', themeId, content }: NewMap): Promise<string | null> {
     const fields = { title: deriveMapTitle(title), themeId };
@@ -46,6 +45,8 @@ export function useCreateMap(): (newMap?: NewMap) => Promise<string | null> {
     isCreatingRef.current = true;
     try {
       const mapId = (await requestMapCapacity()) ? await enqueueMap(newMap) : null;
+      // From Import or another map's editor, the new map replaces that screen, so that Back leads to My Maps.
+      const navigationMethod = navigation.getState()?.type === 'tab' ? 'push' : 'replace';
       if (mapId) router[navigationMethod](newMap.content ? `/map/${mapId}` : `/map/${mapId}?new=1`);
       return mapId;
     } catch (error) {
