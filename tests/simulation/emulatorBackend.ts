@@ -9,6 +9,7 @@ import { connectUser } from '@/dev/userClient';
 import { buildStoredMember, getMapRef, getMemberRef } from '@/functions/src/shared/maps';
 import { createSyncServer } from '@/src/lib/firebase/createSyncServer';
 import { parseRecord } from '@/src/lib/model/recordSchemas';
+import { WATERMARK_MARGIN_MS } from '@/src/lib/sync/replica/collectionFeed';
 
 import { realClock } from './clocks';
 import { FAULTS, runSimulation } from './runSimulation';
@@ -21,7 +22,8 @@ const EMULATOR_SETTINGS = {
   faults: { ...FAULTS, maxLatencyMs: 10, stallRate: 0 },
   stepDelaysMs: [0, 3, 20, 60, 150],
   pollIntervalMs: 500,
-  convergenceTimeoutMs: 90_000,
+  // Includes the renewal that delivers a slow commit after a listener overflowed.
+  convergenceTimeoutMs: WATERMARK_MARGIN_MS + 90_000,
 };
 
 /** The app's Firestore adapter against the emulators, with the real rules and functions. */

@@ -23,5 +23,5 @@ export const MUTATIONS = {
           return commit.call(this, userId, { ...request, createPlan });
         },
     ),
-  'tree-repair': () => replaceMethod(TopicTree.prototype, 'findTopicsToRepair', () => () => new Set()),
+  'tree-repair': () => replaceMethod(TopicTree.prototype, 'findNodesToRepair', () => () => new Set()),
 };
