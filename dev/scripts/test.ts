@@ -18,8 +18,20 @@ function runJest(projects: string[], filters: string[]): Promise<void> {
   return runCommand(['jest', ...filters, '--selectProjects', ...projects]);
 }
 
-function runPlaywright(directory: string, filters: string[]): Promise<void> {
-  return runCommand(['playwright', 'test', '--config', directory, ...filters]);
+async function runBrowserTests(filters: string[]): Promise<void> {
+  // Tests tagged @clock move the backend's only clock, so they run after the others.
+  for (const grepFlag of ['--grep-invert', '--grep']) {
+    await runCommand([
+      'playwright',
+      'test',
+      '--config',
+      'tests/e2e',
+      '--pass-with-no-tests',
+      grepFlag,
+      '@clock',
+      ...filters,
+    ]);
+  }
 }
 
 const STAGES: Stage[] = [
@@ -29,7 +41,7 @@ const STAGES: Stage[] = [
   { name: 'native', run: (filters) => runJest(['ios', 'android'], filters) },
   { name: 'bundles', run: checkProductionBundles },
   { name: 'emulator', requires: 'backend', run: (filters) => runJest(['emulator'], filters) },
-  { name: 'browser', requires: 'app', run: (filters) => runPlaywright('tests/e2e', filters) },
+  { name: 'browser', requires: 'app', run: runBrowserTests },
 ];
 
 function selectStages(names: string[] | undefined): Stage[] {
