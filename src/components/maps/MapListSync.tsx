@@ -23,7 +23,7 @@ export function MapListSync(): null {
   }, [engine, queryClient, maps, status]);
 
   useEffect(() => {
-    if (plan !== 'basic') void engine.retryOverLimitMaps();
+    if (plan !== 'basic') engine.retryOverLimitMaps();
   }, [engine, plan]);
   return null;
 }
