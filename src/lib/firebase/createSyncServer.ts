@@ -18,10 +18,11 @@ import { ServerError, type SyncServer } from '@/src/lib/sync/syncServer';
 
 import { callEndpoint } from './callEndpoint';
 import type { FirebaseClient } from './client';
+import { SINGLE_ATTEMPT, WITH_METADATA } from './firestoreOptions';
 import { parseMapInfo } from './parseMapInfo';
-import { getCursorRef, runCommit, SINGLE_ATTEMPT, writeCursor } from './syncCommit';
+import { getCursorRef, runCommit, writeCursor } from './syncCommit';
 import { throwServerError } from './syncErrors';
-import { fetchRecords, watchDocument, watchRecords, WITH_METADATA } from './syncQueries';
+import { fetchRecords, watchDocument, watchRecords } from './syncQueries';
 
 /** Cursor ids that no queue uses. The first is written to read the server's time; the second is only watched. */
 const CLOCK_CURSOR_ID = 'clock';

@@ -6,6 +6,8 @@ import {
   type QuerySnapshot,
 } from 'firebase/firestore';
 
+import { WITH_METADATA } from './firestoreOptions';
+
 export interface LiveObserver<Data> {
   /** Called only with data that the server has confirmed. */
   onData: (data: Data) => void;
@@ -17,8 +19,6 @@ export interface LiveObserver<Data> {
 
 /** Attaches a listener and returns the function that detaches it. */
 export type LiveSource<Data> = (observer: LiveObserver<Data>) => () => void;
-
-const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
 function createSnapshotHandler<Snapshot extends DocumentSnapshot | QuerySnapshot, Data>(
   parse: (snapshot: Snapshot) => Data,
@@ -36,7 +36,7 @@ export function createQuerySource<Data>(
   parse: (snapshot: QuerySnapshot) => Data,
 ): LiveSource<Data> {
   return (observer) =>
-    onSnapshot(query, LISTEN_OPTIONS, createSnapshotHandler(parse, observer), observer.onError);
+    onSnapshot(query, WITH_METADATA, createSnapshotHandler(parse, observer), observer.onError);
 }
 
 export function createDocumentSource<Data>(
@@ -44,5 +44,5 @@ export function createDocumentSource<Data>(
   parse: (snapshot: DocumentSnapshot) => Data,
 ): LiveSource<Data> {
   return (observer) =>
-    onSnapshot(reference, LISTEN_OPTIONS, createSnapshotHandler(parse, observer), observer.onError);
+    onSnapshot(reference, WITH_METADATA, createSnapshotHandler(parse, observer), observer.onError);
 }

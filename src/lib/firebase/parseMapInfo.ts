@@ -1,13 +1,9 @@
-import { Timestamp } from 'firebase/firestore';
-import { z } from 'zod';
-
 import type { MapInfo } from '@/src/lib/model/mapInfo';
 import { mapInfoSchema } from '@/src/lib/model/mapInfoSchema';
 
-const timestampField = z
-  .custom<Timestamp>((value) => value instanceof Timestamp)
-  .transform((timestamp) => timestamp.toMillis())
-  .catch(0);
+import { timestampSchema } from './timestampSchema';
+
+const timestampField = timestampSchema.catch(0);
 
 const mapDocumentSchema = mapInfoSchema.extend({ createdAt: timestampField, updatedAt: timestampField });
 

@@ -1,13 +1,14 @@
-import { doc, runTransaction, Timestamp, type DocumentReference } from 'firebase/firestore';
+import { doc, runTransaction, type DocumentReference } from 'firebase/firestore';
 import { z } from 'zod';
 
 import { PLANS } from '@/src/lib/model/plans';
 import type { Profile } from '@/src/lib/model/profile';
 
 import { getFirebase } from './client';
+import { SINGLE_ATTEMPT } from './firestoreOptions';
 import { createDocumentSource, type LiveSource } from './listen';
+import { timestampSchema } from './timestampSchema';
 
-const timestampSchema = z.instanceof(Timestamp).transform((timestamp) => timestamp.toMillis());
 const optionalTimestampSchema = timestampSchema.nullable().catch(null);
 
 const userDocumentSchema = z.object({
@@ -36,6 +37,6 @@ export async function writeDisplayName(userId: string, displayName: string): Pro
   await runTransaction(
     getFirebase().db,
     async (transaction) => transaction.update(getUserRef(userId), { displayName }),
-    { maxAttempts: 1 },
+    SINGLE_ATTEMPT,
   );
 }

@@ -5,7 +5,6 @@ import {
   query,
   serverTimestamp,
   setDoc,
-  Timestamp,
   where,
   type CollectionReference,
   type QuerySnapshot,
@@ -19,11 +18,12 @@ import type { PresenceRecord } from '@/src/lib/model/sharing/presence';
 
 import { getFirebase } from './client';
 import { createQuerySource, type LiveSource } from './listen';
+import { timestampSchema } from './timestampSchema';
 
 const presenceSchema = z.object({
   userId: z.string(),
   selectedTopicId: z.string().nullable(),
-  lastSeen: z.instanceof(Timestamp).transform((timestamp) => timestamp.toMillis()),
+  lastSeen: timestampSchema,
 });
 
 function getMapCollection(mapId: string, name: string): CollectionReference {

@@ -12,8 +12,7 @@ import { parseRecord } from '@/src/lib/model/recordSchemas';
 import { getTargetKey, type Change, type RecordRef } from '@/src/lib/sync/queue/pendingOp';
 import type { CommitPlan, CommitRequest } from '@/src/lib/sync/syncServer';
 
-/** The sync engine retries with its own backoff and timeout. */
-export const SINGLE_ATTEMPT = { maxAttempts: 1 };
+import { SINGLE_ATTEMPT } from './firestoreOptions';
 
 export function getCursorRef(db: Firestore, userId: string, queueId: string): DocumentReference {
   return doc(db, 'users', userId, 'cursors', queueId);

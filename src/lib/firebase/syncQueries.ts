@@ -20,10 +20,8 @@ import {
 import { parseRecord } from '@/src/lib/model/recordSchemas';
 import type { Observer, RecordPage, RecordQuery, Unsubscribe } from '@/src/lib/sync/syncServer';
 
+import { WITH_METADATA } from './firestoreOptions';
 import { convertToServerError } from './syncErrors';
-
-/** Without this, a listener is not told when the server confirms a cached snapshot. */
-export const WITH_METADATA = { includeMetadataChanges: true };
 
 /** Rounds to Firestore's precision. Timestamp.fromMillis truncates, which would repeat a page's last records. */
 function convertToTimestamp(milliseconds: number): Timestamp {
