@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { populateMap } from '@/src/lib/model/commands/populateMap';
 import { createId } from '@/src/lib/model/ids';
 import { importMapFile, type ImportedMap } from '@/src/lib/model/import/importMapFile';
+import { collapseWhitespace } from '@/src/lib/model/text';
 
 const METRICS = [
   'topics',
@@ -68,10 +69,6 @@ const EXPECTED_DIFFERENCES: Record<string, Partial<Record<Metric, [difference: n
     longestText: [21, "the added central topic holds the document's title"],
   },
 };
-
-function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
-}
 
 function measureMap({ content: { topics, connections }, changes }: ImportedMap): Record<Metric, number> {
   return {

@@ -1,6 +1,7 @@
 import { escapeUTF8 as escapeHtml } from 'entities';
 
 import { colors } from '@/constants/tokens';
+import { collapseWhitespace } from '@/src/lib/model/text';
 
 import type { MailMessage } from './mailer';
 
@@ -46,6 +47,6 @@ function renderText({ heading, paragraphs, code, action, footnote }: MailContent
 }
 
 export function composeMail(to: string, content: MailContent): MailMessage {
-  const subject = content.subject.replace(/\s+/g, ' ').trim();
+  const subject = collapseWhitespace(content.subject);
   return { to, subject, text: renderText(content), html: renderHtml(content) };
 }

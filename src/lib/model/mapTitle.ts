@@ -1,13 +1,13 @@
 import { LIMITS } from '@/constants/limits';
 
 import { DEFAULT_MAP_TITLE } from './mapInfo';
-import { truncateText } from './text';
+import { collapseWhitespace, truncateText } from './text';
 
 const COPY_SUFFIX = ' (copy)';
 
 /** Turns any text into a valid title: one line, within `maxLength`, and never empty. */
 export function deriveMapTitle(text: string, maxLength: number = LIMITS.titleLength): string {
-  return truncateText(text.replace(/\s+/g, ' ').trim(), maxLength).trim() || DEFAULT_MAP_TITLE;
+  return truncateText(collapseWhitespace(text), maxLength).trim() || DEFAULT_MAP_TITLE;
 }
 
 export function getCopyTitle(title: string): string {

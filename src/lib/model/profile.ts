@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { LIMITS } from '@/constants/limits';
 
 import type { PlanState } from './plans';
-import { truncateText } from './text';
+import { collapseWhitespace, truncateText } from './text';
 
 /** The document users/{userId}, with timestamps as epoch milliseconds. */
 export interface Profile extends PlanState {
@@ -18,7 +18,7 @@ export interface Profile extends PlanState {
 
 export const displayNameSchema = z
   .string()
-  .overwrite((name) => name.replace(/\s+/g, ' ').trim())
+  .overwrite(collapseWhitespace)
   .min(1, 'Enter the name your teammates know you by')
   .max(LIMITS.displayNameLength, `Use at most ${LIMITS.displayNameLength} characters`);
 

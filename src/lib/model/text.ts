@@ -11,6 +11,11 @@ export function truncateText(text: string, maxLength: number): string {
   return text.slice(0, length);
 }
 
+/** Replaces each run of whitespace, line breaks included, with one space, and trims the result. */
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
 export const SEARCH_DEBOUNCE_MS = 150;
 
 /** Removes letter case and Latin diacritics, so that "cafe" matches "Café". */

@@ -2,8 +2,9 @@ import { z } from 'zod';
 
 import { LIMITS } from '@/constants/limits';
 
+import { collapseWhitespace } from '../text';
 import { MAX_THUMBNAIL_LENGTH } from '../thumbnail';
-import { defineEndpoint, documentIdSchema, emptySchema } from './endpoint';
+import { defineEndpoint, documentIdSchema, emptySchema, mapRequestSchema } from './endpoint';
 
 /** The `reason` of the "resource-exhausted" error of createMap and restoreMap. */
 export const MAP_LIMIT_REASON = 'map-limit';
@@ -11,15 +12,13 @@ export const MAP_LIMIT_REASON = 'map-limit';
 /** A title is one line: runs of whitespace, line breaks included, become one space. */
 export const mapTitleSchema = z
   .string()
-  .overwrite((title) => title.replace(/\s+/g, ' ').trim())
+  .overwrite(collapseWhitespace)
   .min(1, 'Give your map a title')
   // Counts UTF-16 code units, as firestore.rules does.
   .refine(
     (title) => title.length <= LIMITS.titleLength,
     `A title holds up to ${LIMITS.titleLength} characters`,
   );
-
-const mapRequestSchema = z.object({ mapId: documentIdSchema });
 
 export const createMapEndpoint = defineEndpoint(
   'createMap',

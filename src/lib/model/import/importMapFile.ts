@@ -5,7 +5,7 @@ import type { CommandRefusal } from '../commandResult';
 import { DEFAULT_MAP_TITLE } from '../mapInfo';
 import { deriveMapTitle } from '../mapTitle';
 import { addOutlineTopics } from '../outline/readOutline';
-import { truncateText } from '../text';
+import { collapseWhitespace, truncateText } from '../text';
 import { isArchive, openArchive } from './archive';
 import { decodeText } from './decodeText';
 import type { ChangeCounts } from './importChanges';
@@ -95,7 +95,7 @@ function buildMap(fileName: string, builder: MapBuilder): ImportedMap {
   const root = topLevelTopics.length === 1 ? topLevelTopics[0] : undefined;
   const fullTitle =
     [root?.text ?? '', builder.title, fileName.replace(FILE_EXTENSION, '')]
-      .map((candidate) => candidate.replace(/\s+/g, ' ').trim())
+      .map(collapseWhitespace)
       .find(Boolean) ?? DEFAULT_MAP_TITLE;
 
   if (fullTitle.length > LIMITS.titleLength) builder.changes.record('longTitle');

@@ -115,7 +115,7 @@ class NoteLineCollector {
   private endLine(keepsEmptyLine: boolean): void {
     const { container, heading, isChecked, isHidden } = this.scope;
     if (isHidden) return;
-    const runs = collapseWhitespace(this.runs);
+    const runs = removeSourceWhitespace(this.runs);
     if (runs.length > 0 || keepsEmptyLine) {
       this.lines.push({ container, heading, isChecked, ...this.checkbox, runs });
       this.keepsEmptyLine = false;
@@ -126,7 +126,7 @@ class NoteLineCollector {
 }
 
 /** Removes the whitespace that only formats the HTML source. Spaces that the author typed stay. */
-function collapseWhitespace(runs: TextRun[]): TextRun[] {
+function removeSourceWhitespace(runs: TextRun[]): TextRun[] {
   const hasText = (run: TextRun): boolean => run.text.trim() !== '';
   const visibleRuns = runs.slice(Math.max(0, runs.findIndex(hasText)), runs.findLastIndex(hasText) + 1);
   return visibleRuns.map((run, index) => {
