@@ -1,4 +1,3 @@
-import * as Clipboard from 'expo-clipboard';
 import * as Linking from 'expo-linking';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -12,6 +11,7 @@ import { ListRow } from '@/src/components/ListRow';
 import { Section } from '@/src/components/Section';
 import { Toggle } from '@/src/components/Toggle';
 import { useUserId } from '@/src/lib/account/session';
+import { copyLink } from '@/src/lib/copyText';
 import { canShareLink, shareLink } from '@/src/lib/device/shareLink';
 import { reportError } from '@/src/lib/errorReporting';
 import { publishMapEndpoint, unpublishMapEndpoint } from '@/src/lib/model/api/sharing';
@@ -49,18 +49,12 @@ function showLinkFailure(verb: string, error: unknown): void {
 
 function PublicLinkRow({ slug, title }: { slug: string; title: string }): ReactElement {
   const url = `${useServices().config.webUrl}/p/${slug}`;
-
-  async function copyLink(): Promise<void> {
-    if (!(await Clipboard.setStringAsync(url))) throw new Error('Clipboard.setStringAsync returned false');
-    showToast('Link copied.', { tone: 'success' });
-  }
-
   return (
     <ListRow
       title="Copy link"
       tone="accent"
       leading={<Icon name="link-outline" tone="accent" />}
-      onPress={() => copyLink().catch((error) => showLinkFailure('copy', error))}
+      onPress={() => void copyLink(url)}
       action={
         <View style={styles.linkActions}>
           <IconButton

@@ -8,11 +8,12 @@ import { AppText } from '@/src/components/AppText';
 import { EmptyState } from '@/src/components/EmptyState';
 import { IconButton } from '@/src/components/IconButton';
 import { AddRow, IconTile, ListRow } from '@/src/components/ListRow';
+import { copyLink } from '@/src/lib/copyText';
 import { useCanEdit, useDocumentValue, useEditor } from '@/src/lib/editor/editorContext';
 import { TOO_MANY_LINKS } from '@/src/lib/model/commands/links';
 import { describeLink } from '@/src/lib/model/links';
 import { showMenu } from '@/src/lib/overlays/dialogs';
-import { copyLink, enterLink, pasteLink, removeLinkWithUndo } from '@/src/lib/topic/linkActions';
+import { enterLink, pasteLink, removeLinkWithUndo } from '@/src/lib/topic/linkActions';
 import { openLink } from '@/src/lib/topic/openLink';
 
 import { TabScrollView } from './TabScrollView';

@@ -1,5 +1,4 @@
-import * as Clipboard from 'expo-clipboard';
-
+import { copyText } from '@/src/lib/copyText';
 import { createId } from '@/src/lib/model/ids';
 import type { MapInfo } from '@/src/lib/model/mapInfo';
 import { confirmAction } from '@/src/lib/overlays/dialogs';
@@ -34,7 +33,9 @@ export async function discardOverLimitMap(engine: SyncEngine, map: MapInfo): Pro
   if (isConfirmed) await engine.discardMap(map.id);
 }
 
-export async function copyRecoveredText(text: string): Promise<void> {
-  if (await Clipboard.setStringAsync(text)) showToast('Text copied', { tone: 'success' });
-  else showToast("Couldn't copy the text. Select it to copy it yourself.", { tone: 'error' });
+export function copyRecoveredText(text: string): Promise<void> {
+  return copyText(text, {
+    success: 'Text copied',
+    failure: "Couldn't copy the text. Select it to copy it yourself.",
+  });
 }

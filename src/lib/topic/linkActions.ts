@@ -43,11 +43,6 @@ export async function pasteLink(editor: Editor, topicId: string): Promise<void> 
   else editor.execute(saveLink(editor.document, topicId, link));
 }
 
-export async function copyLink(link: string): Promise<void> {
-  if (await Clipboard.setStringAsync(link)) showToast('Link copied', { tone: 'success' });
-  else showToast("Couldn't copy the link. Try again.", { tone: 'error' });
-}
-
 export function removeLinkWithUndo(editor: Editor, topicId: string, link: string): void {
   if (editor.execute(removeLink(editor.document, topicId, link))) editor.showUndoToast('Link removed');
 }
