@@ -1,5 +1,6 @@
 import { reportError } from './errorReporting';
 import { CallError } from './model/api/callError';
+import { showToast } from './overlays/toasts';
 
 /**
  * Returns the message for the user, and reports the error if it is unexpected.
@@ -13,4 +14,8 @@ export function describeCallError(error: unknown, messages: Record<string, strin
   }
   reportError(error);
   return "That didn't work. Try again in a moment.";
+}
+
+export function showCallError(error: unknown, messages?: Record<string, string>): void {
+  showToast(describeCallError(error, messages), { tone: 'error' });
 }

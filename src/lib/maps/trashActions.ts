@@ -1,4 +1,4 @@
-import { describeCallError } from '@/src/lib/callErrors';
+import { showCallError } from '@/src/lib/callErrors';
 import { callFunction } from '@/src/lib/firebase/callFunction';
 import { CallError } from '@/src/lib/model/api/callError';
 import { deleteMapPermanentlyEndpoint, MAP_LIMIT_REASON, restoreMapEndpoint } from '@/src/lib/model/api/maps';
@@ -21,9 +21,7 @@ export async function restoreMap(map: MapInfo): Promise<void> {
       if (await requestUpgrade('map-limit')) await restoreMap(map);
       return;
     }
-    showToast(describeCallError(error, { 'not-found': 'This map can no longer be restored.' }), {
-      tone: 'error',
-    });
+    showCallError(error, { 'not-found': 'This map can no longer be restored.' });
   }
 }
 
@@ -39,6 +37,6 @@ export async function deleteMapPermanently(map: MapInfo): Promise<void> {
     await callFunction(deleteMapPermanentlyEndpoint, { mapId: map.id }, PURGE_TIMEOUT_MS);
     showToast('Deleted for good.');
   } catch (error) {
-    showToast(describeCallError(error), { tone: 'error' });
+    showCallError(error);
   }
 }

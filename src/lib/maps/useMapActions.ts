@@ -1,6 +1,6 @@
 import { TRASH_RETENTION_DAYS } from '@/constants/limits';
 import { useUserId } from '@/src/lib/account/session';
-import { describeCallError } from '@/src/lib/callErrors';
+import { showCallError } from '@/src/lib/callErrors';
 import { callFunction } from '@/src/lib/firebase/callFunction';
 import { useSyncEngine } from '@/src/lib/mapSync/syncContext';
 import { deleteMapEndpoint, mapTitleSchema } from '@/src/lib/model/api/maps';
@@ -95,7 +95,7 @@ export function useMapActions(): MapActions {
       await sendRequest();
       return true;
     } catch (error) {
-      showToast(describeCallError(error), { tone: 'error' });
+      showCallError(error);
       return false;
     }
   }

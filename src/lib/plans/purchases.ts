@@ -1,4 +1,4 @@
-import { describeCallError } from '@/src/lib/callErrors';
+import { describeCallError, showCallError } from '@/src/lib/callErrors';
 import { playHaptic } from '@/src/lib/device/haptics';
 import { callFunction } from '@/src/lib/firebase/callFunction';
 import { CallError } from '@/src/lib/model/api/callError';
@@ -53,6 +53,6 @@ export async function restorePurchases(billing: Billing, userId: string): Promis
   // A store's history normally includes expired purchases.
   const failure = errors.find((error) => !isExpiredReceiptError(error));
   if (errors.length < receipts.length) showToast('Your subscription is restored.', { tone: 'success' });
-  else if (failure) showToast(describeCallError(failure, PLAN_REFUSAL_MESSAGES), { tone: 'error' });
+  else if (failure) showCallError(failure, PLAN_REFUSAL_MESSAGES);
   else showToast('The store has no active subscription to restore.');
 }

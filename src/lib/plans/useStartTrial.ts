@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { describeCallError } from '@/src/lib/callErrors';
+import { showCallError } from '@/src/lib/callErrors';
 import { playHaptic } from '@/src/lib/device/haptics';
 import { callFunction } from '@/src/lib/firebase/callFunction';
 import { startTrialEndpoint } from '@/src/lib/model/api/plans';
@@ -15,7 +15,7 @@ export function useStartTrial(): { startTrial: () => void; isPending: boolean } 
       playHaptic('success');
       showToast('Your trial has started.', { tone: 'success' });
     },
-    onError: (error) => showToast(describeCallError(error, PLAN_REFUSAL_MESSAGES), { tone: 'error' }),
+    onError: (error) => showCallError(error, PLAN_REFUSAL_MESSAGES),
   });
   return { startTrial: () => mutate(), isPending };
 }
