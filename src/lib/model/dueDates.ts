@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { daysInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
@@ -11,7 +12,6 @@ import type { Task } from './records';
 export const calendarDateSchema = z.iso.date();
 
 const RELATIVE_DAY_LABELS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
-const DAYS_PER_WEEK = 7;
 
 /** The calendar date of `date` in the device's time zone. */
 export function toCalendarDate(date: Date): string {
@@ -32,8 +32,8 @@ export function isTaskOverdue(task: Pick<Task, 'done' | 'dueDate'>, today: strin
 }
 
 /** "15 Jan", with the year when it differs from the year of `today`. */
-function formatDayAndMonth(date: Date, today: string): string {
-  return format(date, isSameYear(date, parseCalendarDate(today)) ? 'd MMM' : 'd MMM yyyy');
+export function formatDayAndMonth(date: Date | number, today: Date | number): string {
+  return format(date, isSameYear(date, today) ? 'd MMM' : 'd MMM yyyy');
 }
 
 /** The shortest unambiguous label: "Today", "Fri" within the coming week, otherwise "15 Jan". */
@@ -41,12 +41,12 @@ export function formatDueDate(dueDate: string | null, today: string): string {
   if (dueDate === null) return 'No date';
   const date = parseCalendarDate(dueDate);
   const dayOffset = differenceInCalendarDays(date, parseCalendarDate(today));
-  if (dayOffset > 1 && dayOffset < DAYS_PER_WEEK) return format(date, 'EEE');
-  return RELATIVE_DAY_LABELS[dayOffset] ?? formatDayAndMonth(date, today);
+  if (dayOffset > 1 && dayOffset < daysInWeek) return format(date, 'EEE');
+  return RELATIVE_DAY_LABELS[dayOffset] ?? formatDayAndMonth(date, parseCalendarDate(today));
 }
 
 /** "Fri 15 Jan". */
 export function formatFullDueDate(dueDate: string, today: string): string {
   const date = parseCalendarDate(dueDate);
-  return `${format(date, 'EEE')} ${formatDayAndMonth(date, today)}`;
+  return `${format(date, 'EEE')} ${formatDayAndMonth(date, parseCalendarDate(today))}`;
 }

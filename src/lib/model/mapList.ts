@@ -1,8 +1,8 @@
 import { daysInWeek, millisecondsInMinute, minutesInHour } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
-import { isSameYear } from 'date-fns/isSameYear';
 
+import { formatDayAndMonth } from './dueDates';
 import type { MapInfo } from './mapInfo';
 import { normalizeForSearch } from './text';
 
@@ -38,5 +38,5 @@ export function formatEditTime(editedAt: number, now: number): string {
   if (dayCount === 0) return `${Math.floor(minuteCount / minutesInHour)} h ago`;
   if (dayCount === 1) return 'yesterday';
   if (dayCount < daysInWeek) return format(editedAt, 'EEEE');
-  return format(editedAt, isSameYear(editedAt, now) ? 'd MMM' : 'd MMM yyyy');
+  return formatDayAndMonth(editedAt, now);
 }

@@ -9,6 +9,7 @@ import {
   type RecordFields,
   type RecordTypes,
 } from './records';
+import { TASK_PRIORITIES } from './taskPriority';
 
 const { topics, tasks, attachments, recovered } = RECORD_DEFAULTS;
 
@@ -53,7 +54,7 @@ const RECORD_SCHEMAS: { [E in Entity]: z.ZodType<RecordFields<E>> } = {
     done: booleanField,
     dueDate: calendarDateSchema.nullable().catch(null),
     assigneeId: nullableStringField,
-    priority: z.literal([1, 2, 3]).catch(tasks.priority),
+    priority: z.literal(TASK_PRIORITIES).catch(tasks.priority),
     deleted: booleanField,
   }),
   attachments: z.object({

@@ -20,5 +20,7 @@ export function defineEndpoint<Request extends z.ZodType, Response extends z.Zod
 /** A value that is safe as one segment of a Firestore path. */
 export const documentIdSchema = z.string().regex(/^[A-Za-z0-9][A-Za-z0-9_-]{0,127}$/);
 
+export const mapRequestSchema = z.object({ mapId: documentIdSchema });
+
 /** The callable protocol sends null for a missing argument or result. */
 export const emptySchema = z.object({}).nullish();

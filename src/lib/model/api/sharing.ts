@@ -3,12 +3,11 @@ import { z } from 'zod';
 import { emailSchema } from '../email';
 import { INVITATION_ID_LENGTH, memberRoleSchema } from '../sharing/invitations';
 import { publicMapPageSchema, slugSchema } from '../sharing/publicMap';
-import { defineEndpoint, documentIdSchema, emptySchema } from './endpoint';
+import { defineEndpoint, documentIdSchema, emptySchema, mapRequestSchema } from './endpoint';
 
 export type SharingRefusalReason =
   'own-address' | 'other-account' | 'member-limit' | 'invitation-missing' | 'member-missing';
 
-const mapRequestSchema = z.object({ mapId: documentIdSchema });
 const invitationRequestSchema = mapRequestSchema.extend({ email: emailSchema });
 const memberRequestSchema = mapRequestSchema.extend({ userId: documentIdSchema });
 

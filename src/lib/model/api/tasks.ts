@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { calendarDateSchema } from '../dueDates';
 import { RECORD_DEFAULTS } from '../records';
+import { TASK_PRIORITIES } from '../taskPriority';
 import { defineEndpoint, emptySchema } from './endpoint';
 
 /** A malformed field that another client stored reads as its default, so it cannot fail the whole list. */
@@ -11,7 +12,7 @@ export const myTaskSchema = z.object({
   topicText: z.string().catch(RECORD_DEFAULTS.topics.text),
   done: z.boolean().catch(RECORD_DEFAULTS.tasks.done),
   dueDate: calendarDateSchema.nullable().catch(RECORD_DEFAULTS.tasks.dueDate),
-  priority: z.literal([1, 2, 3]).catch(RECORD_DEFAULTS.tasks.priority),
+  priority: z.literal(TASK_PRIORITIES).catch(RECORD_DEFAULTS.tasks.priority),
 });
 
 export type MyTask = z.output<typeof myTaskSchema>;

@@ -11,7 +11,7 @@ const BLOCK_TAG_NAME = new RegExp(`^(?:${BLOCK_TAGS})$`);
 const LINE_BREAKING_TAG = new RegExp(`<(?:${BLOCK_TAGS}|html|br)[\\s/>]`, 'i');
 const HIDDEN_TAG_NAME = /^(?:head|style|script)$/;
 const COMMON_TAG = new RegExp(`^\\s*<(?:!--|/?(?:${PAIRED_TAGS}|br|hr|img)[\\s/>])`, 'i');
-const HTML_EVIDENCE = new RegExp(
+const HTML_MARKUP = new RegExp(
   `</(?:${PAIRED_TAGS})>|<(?:html|br ?/?)>|<img\\s|&(?:amp|lt|gt|quot|apos|nbsp|#x?[\\da-f]+);`,
   'i',
 );
@@ -23,7 +23,7 @@ export function startsWithHtmlTag(source: string): boolean {
 
 /** For fields that hold either HTML or plain text. "a < b" and "Use the <b> tag" are plain text. */
 export function containsHtml(value: string): boolean {
-  return HTML_EVIDENCE.test(value);
+  return HTML_MARKUP.test(value);
 }
 
 /** For a note that holds HTML, plain text, or lines of text with inline tags. */
