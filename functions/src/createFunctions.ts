@@ -2,11 +2,11 @@ import { createAccountFunctions } from './account';
 import { createMapFunctions } from './maps';
 import { createPlanFunctions } from './plans';
 import type { ServerContext } from './shared/context';
+import type { FunctionsByName } from './shared/functionTypes';
 import { createSharingFunctions } from './sharing';
 import { createTaskFunctions } from './tasks';
 
-/** Returns every Cloud Function, keyed by its deployed name. */
-export function createFunctions(context: ServerContext) {
+export function createFunctions(context: ServerContext): FunctionsByName {
   return {
     ...createAccountFunctions(context),
     ...createMapFunctions(context),

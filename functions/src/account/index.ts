@@ -5,6 +5,7 @@ import * as api from '@/src/lib/model/api/account';
 
 import { createCallable, createPublicCallable } from '../shared/callable';
 import type { ServerContext } from '../shared/context';
+import type { FunctionsByName } from '../shared/functionTypes';
 import { confirmEmailChange, requestEmailChange } from './changeEmail';
 import { requestSignInCode, verifySignInCode } from './codeSignIn';
 import { cancelAccountDeletion, requestAccountDeletion } from './deletionRequests';
@@ -20,7 +21,7 @@ import { PROPAGATED_FIELDS, propagateProfile } from './propagateProfile';
 import { purgeDeletedAccounts, purgeExpiredSignInData } from './purgeAccounts';
 import { limitSignInRequests, revokeSessions } from './sessions';
 
-export function createAccountFunctions(context: ServerContext) {
+export function createAccountFunctions(context: ServerContext): FunctionsByName {
   return {
     requestSignInCode: createPublicCallable(api.requestSignInCodeEndpoint, async ({ email }, request) => {
       await limitSignInRequests(context, request);

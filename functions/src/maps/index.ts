@@ -10,6 +10,7 @@ import {
 
 import { createCallable } from '../shared/callable';
 import type { ServerContext } from '../shared/context';
+import type { FunctionsByName } from '../shared/functionTypes';
 import { createMap } from './createMap';
 import { deleteMap } from './deleteMap';
 import { purgeExpiredMaps, purgeExpiredRecords } from './purgeExpired';
@@ -20,7 +21,7 @@ import { touchMap } from './touchMap';
 /** 1,800 s is the longest timeout of a scheduled function. The next run continues where one timed out. */
 const PURGE_SCHEDULE: ScheduleOptions = { schedule: 'every 6 hours', timeoutSeconds: 1_800 };
 
-export function createMapFunctions(context: ServerContext) {
+export function createMapFunctions(context: ServerContext): FunctionsByName {
   return {
     createMap: createCallable(context, createMapEndpoint, createMap),
     touchMap: createCallable(context, touchMapEndpoint, touchMap),

@@ -9,12 +9,13 @@ import {
 
 import { createCallable } from '../shared/callable';
 import type { ServerContext } from '../shared/context';
+import type { FunctionsByName } from '../shared/functionTypes';
 import { contactSupport } from './contactSupport';
 import { recheckSubscriptions } from './recheckSubscriptions';
 import { recordPurchase } from './recordPurchase';
 import { expireTrials, startTrial } from './trial';
 
-export function createPlanFunctions(context: ServerContext) {
+export function createPlanFunctions(context: ServerContext): FunctionsByName {
   return {
     getServerTime: createCallable(context, getServerTimeEndpoint, async ({ clock }) => ({
       serverTime: clock.now(),

@@ -1,15 +1,10 @@
-import {
-  HttpsError,
-  onCall,
-  type CallableFunction,
-  type CallableOptions,
-  type CallableRequest,
-} from 'firebase-functions/https';
+import { HttpsError, onCall, type CallableOptions, type CallableRequest } from 'firebase-functions/https';
 import type { z } from 'zod';
 
 import type { Endpoint } from '@/src/lib/model/api/endpoint';
 
 import type { ServerContext } from './context';
+import type { Callable } from './functionTypes';
 import { computeKeyedHash } from './keyedHash';
 import { getUserRef, isDeletionDue, type Account } from './users';
 
@@ -19,8 +14,6 @@ export interface Caller extends Account {
   /** When this session signed in, in epoch milliseconds. */
   signedInAt: number;
 }
-
-type Callable = CallableFunction<unknown, Promise<unknown>>;
 
 function parseRequest<Request extends z.ZodType>(
   endpoint: Endpoint<Request>,

@@ -12,13 +12,14 @@ import {
 
 import { createCallable, createPublicCallable } from '../shared/callable';
 import type { ServerContext } from '../shared/context';
+import type { FunctionsByName } from '../shared/functionTypes';
 import { acceptInvitation } from './claimInvitations';
 import { getPublicMap } from './getPublicMap';
 import { cancelInvitation, inviteMember, resendInvitation } from './manageInvitations';
 import { changeRole, removeMember } from './manageMembers';
 import { publishMap, unpublishMap } from './publicLinks';
 
-export function createSharingFunctions(context: ServerContext) {
+export function createSharingFunctions(context: ServerContext): FunctionsByName {
   return {
     inviteMember: createCallable(context, inviteMemberEndpoint, inviteMember),
     resendInvitation: createCallable(context, resendInvitationEndpoint, resendInvitation),

@@ -1,0 +1,9 @@
+import type { onDocumentUpdated } from 'firebase-functions/firestore';
+import type { CallableFunction } from 'firebase-functions/https';
+import type { ScheduleFunction } from 'firebase-functions/scheduler';
+
+export type Callable = CallableFunction<unknown, Promise<unknown>>;
+type UserTrigger = ReturnType<typeof onDocumentUpdated<'users/{userId}'>>;
+
+/** Cloud Functions, keyed by their deployed names. */
+export type FunctionsByName = Record<string, Callable | ScheduleFunction | UserTrigger>;
