@@ -61,7 +61,7 @@ export function createAccountFunctions(context: ServerContext): FunctionsByName 
     ),
     cancelAccountDeletion: createCallable(context, api.cancelAccountDeletionEndpoint, cancelAccountDeletion),
 
-    propagateProfile: onDocumentUpdated(
+    propagateProfile: onDocumentUpdated<'users/{userId}'>(
       { document: 'users/{userId}', retry: true },
       async ({ data, params }) => {
         const hasChanged = PROPAGATED_FIELDS.some(

@@ -3,7 +3,7 @@ import type { CallableFunction } from 'firebase-functions/https';
 import type { ScheduleFunction } from 'firebase-functions/scheduler';
 
 export type Callable = CallableFunction<unknown, Promise<unknown>>;
-type UserTrigger = ReturnType<typeof onDocumentUpdated<'users/{userId}'>>;
+type DocumentTrigger = ReturnType<typeof onDocumentUpdated<'users/{userId}'>>;
 
 /** Cloud Functions, keyed by their deployed names. */
-export type FunctionsByName = Record<string, Callable | ScheduleFunction | UserTrigger>;
+export type FunctionsByName = Record<string, Callable | ScheduleFunction | DocumentTrigger>;
