@@ -47,6 +47,7 @@ function SheetHeader(): ReactElement {
   );
 }
 
+/** It must accept touches: on Android, a tap on transparent content would otherwise reach the backdrop's gesture. */
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   return <View style={[style, styles.background]} />;
 }
@@ -163,7 +164,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 0,
     borderColor: colors.border,
     backgroundColor: colors.page,
-    pointerEvents: 'none',
   },
   handle: {
     alignSelf: 'center',

@@ -1,0 +1,28 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { render } from '@testing-library/react-native';
+import { StyleSheet, Text } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+
+import { Sheet } from '@/src/components/Sheet';
+
+jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, default: jest.fn(() => null) }));
+
+const INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
+
+function renderSheet() {
+  const onClose = jest.fn();
+  render(
+    <SafeAreaInsetsContext value={INSETS}>
+      <Sheet title="Style" size="full" onClose={onClose}>
+        <Text>Colour</Text>
+      </Sheet>
+    </SafeAreaInsetsContext>,
+  );
+  return { onClose, bottomSheetProps: BottomSheet.mock.lastCall[0] };
+}
+
+test('the background accepts touches, so that they never reach the backdrop', () => {
+  const { backgroundComponent: Background } = renderSheet().bottomSheetProps;
+  const { props } = render(<Background pointerEvents="none" />).root;
+  expect(props.pointerEvents ?? StyleSheet.flatten(props.style).pointerEvents).toBeUndefined();
+});
