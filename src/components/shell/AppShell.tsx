@@ -30,7 +30,8 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement {
     <GestureHandlerRootView style={styles.root}>
       <KeyboardProvider>
         <StatusBar style="light" />
-        <View aria-hidden={isDialogOpen || isImageViewerOpen} style={styles.root}>
+        {/* Toggling aria-hidden on a collapsable view would detach and reattach every native screen. */}
+        <View collapsable={false} aria-hidden={isDialogOpen || isImageViewerOpen} style={styles.root}>
           <ThemeProvider value={NAVIGATION_THEME}>
             {areFontsLoaded || fontError ? children : null}
           </ThemeProvider>
