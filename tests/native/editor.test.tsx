@@ -33,6 +33,12 @@ test('the topic field submits without closing the keyboard', async () => {
   expect(await screen.findByLabelText('Topic text')).toHaveProp('submitBehavior', 'submit');
 });
 
+test('the topic field takes the focus natively, before its first layout', async () => {
+  await launchOfflineApp('/');
+  await pressButtons('New map');
+  expect(await screen.findByLabelText('Topic text')).toHaveProp('autoFocus', true);
+});
+
 test('the hardware back button closes a sheet and stays on the map', async () => {
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   await createGardenMap();

@@ -68,6 +68,9 @@ export function EntryBar(): ReactElement {
         aria-label="Topic text"
         placeholder="Type an idea, or paste a list"
         multiline
+        // Android applies selectTextOnFocus in the first layout after the focus. With focus() alone, that
+        // can be the layout that wraps the line, and the next keystroke would replace all the typed text.
+        autoFocus
         selectTextOnFocus
         disableFullscreenUI
         enterKeyHint="next"
