@@ -1,9 +1,7 @@
 import { BackHandler } from 'react-native';
 
-export function addBackListener(listener: () => void): () => void {
-  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-    listener();
-    return true;
-  });
+/** Listeners run from the newest to the oldest, until one returns true. */
+export function addBackListener(listener: () => boolean): () => void {
+  const subscription = BackHandler.addEventListener('hardwareBackPress', listener);
   return () => subscription.remove();
 }

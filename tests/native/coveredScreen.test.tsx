@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { BackHandler } from 'react-native';
+
+import { launchOfflineApp } from './support/launchOfflineApp';
+
+/** Opens the Style sheet of a new map, then pushes another screen, as a toast's action or a link does. */
+async function coverOpenSheet() {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await launchOfflineApp('/');
+  for (const name of ['New map', 'Done', 'Style']) {
+    const button = await screen.findByRole('button', { name });
+    await act(async () => fireEvent.press(button));
+  }
+  const [, sheetBackListener] = addEventListener.mock.lastCall;
+  await act(async () => router.navigate('/recovered'));
+  return { sheetBackListener };
+}
+
+test('a sheet under another screen leaves the hardware back button to the navigator', async () => {
+  const { sheetBackListener } = await coverOpenSheet();
+  expect(sheetBackListener()).toBe(false);
+});
+
+test('a sheet takes the hardware back button again once its screen is on top', async () => {
+  const { sheetBackListener } = await coverOpenSheet();
+  await act(async () => router.back());
+  expect(screen.getByText('Apply to branch')).toBeOnTheScreen();
+
+  await act(async () => void sheetBackListener());
+
+  expect(screen.queryByText('Apply to branch')).toBeNull();
+});
