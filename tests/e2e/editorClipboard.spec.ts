@@ -2,7 +2,13 @@ import { seedMap } from '@/dev/seed/seedMap';
 import { createBranchData } from '@/tests/support/branchData';
 
 import { getTopic, tapTopic } from './support/canvas';
-import { expectServerOutline, openSeededMap, readServerRecords, tapButtons } from './support/editor';
+import {
+  expectServerOutline,
+  getButton,
+  openSeededMap,
+  readServerRecords,
+  tapButtons,
+} from './support/editor';
 import { expect, test } from './support/fixtures';
 import { setAirplaneMode } from './support/network';
 
@@ -58,8 +64,23 @@ test('a cut between maps removes the source only once the paste is saved', async
   await expectServerOutline(admin, mapId, ['Plan', '  B']);
 });
 
+test('undoing a paste from another map restores the cut source', async ({ admin, openApp }) => {
+  const { page, mapId, owner } = await openSeededMap({ admin, openApp }, OUTLINE);
+  const target = await seedMap(admin.db, { owner, content: createBranchData(['Other']) });
+  await tapTopic(page, 'A');
+  await tapButtons(page, 'Topic menu', 'Cut');
+  await switchMap(page, 'Other');
+  await tapButtons(page, 'Topic menu', 'Paste');
+  await expectServerOutline(admin, mapId, ['Plan', '  B']);
+
+  await getButton(page, 'Undo').first().tap();
+  await expectServerOutline(admin, target.mapId, ['Other']);
+  await expectServerOutline(admin, mapId, OUTLINE);
+});
+
 test('Copy as text puts the indented branch on the clipboard', async ({ admin, openApp }) => {
   const { page } = await openSeededMap({ admin, openApp }, OUTLINE);
+  await expect(getTopic(page, 'A')).toBeVisible();
   await tapButtons(page, 'Topic menu', 'Copy as text');
   await expect
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))

@@ -78,6 +78,11 @@ export class Editor {
 
   redo = (): void => this.handleHistoryChange(this.history.redo());
 
+  /** Resolves when the last command is undone, which may never happen. */
+  waitForUndo(): Promise<void> {
+    return this.history.waitForUndo();
+  }
+
   selectTopic(topicId: string | null): void {
     this.store.setState({ selectedTopicId: topicId, selectedConnectionId: null });
   }

@@ -14,7 +14,7 @@ import { showToast } from '@/src/lib/overlays/toasts';
 import type { SyncEngine } from '@/src/lib/sync/syncEngine';
 
 import type { Editor } from '../editor';
-import { deleteCutSource } from './deleteCutSource';
+import { deleteCutSource, restoreCutSource } from './cutSource';
 import { pasteOutline } from './pasteOutline';
 
 interface CopiedBranch {
@@ -115,11 +115,20 @@ export class BranchClipboard {
   }
 
   private async completeMove(branch: CopiedBranch, waitUntilSaved: () => Promise<boolean>): Promise<void> {
+    const pasteUndo = this.editor.waitForUndo();
     // Keeps this map open until the move is complete, even if the user leaves the editor.
     const target = this.engine.openMap(this.editor.mapId);
     const isSaved = await waitUntilSaved().finally(() => target.release());
-    const isMoved =
-      isSaved && (await deleteCutSource(this.engine, branch.mapId, branch.topicId, branch.data));
-    if (!isMoved) showToast('The branch you cut was also kept in its original map.');
+    const deletionPatches = isSaved
+      ? await deleteCutSource(this.engine, branch.mapId, branch.topicId, branch.data)
+      : null;
+    if (!deletionPatches) {
+      showToast('The branch you cut was also kept in its original map.');
+      return;
+    }
+    // Undoing the paste deletes the only remaining copy, so it must also restore the source.
+    await pasteUndo;
+    await restoreCutSource(this.engine, branch.mapId, deletionPatches);
+    showToast('The branch you cut is back in its original map.');
   }
 }

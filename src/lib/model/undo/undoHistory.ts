@@ -9,6 +9,7 @@ const MAX_UNDO_STEPS = 200;
 export class UndoHistory {
   private readonly undoStack: UndoStep[] = [];
   private readonly redoStack: UndoStep[] = [];
+  private readonly undoCallbacks = new WeakMap<UndoStep, () => void>();
   private lastGroupKey: string | undefined;
 
   /** `submitPatches` must apply the patches to `document` synchronously. */
@@ -44,12 +45,21 @@ export class UndoHistory {
     return this.revertLastStep(this.redoStack, this.undoStack);
   }
 
+  /** Resolves when the step that is now the newest is undone, which may never happen. */
+  waitForUndo(): Promise<void> {
+    const step = this.undoStack.at(-1);
+    return new Promise((resolve) => {
+      if (step) this.undoCallbacks.set(step, resolve);
+    });
+  }
+
   private revertLastStep(sourceStack: UndoStep[], targetStack: UndoStep[]): StepInverse | undefined {
     const step = sourceStack.pop();
     if (!step) return undefined;
     this.lastGroupKey = undefined;
     const inverse = invertStep(this.document, step);
     if (inverse.patches.length > 0) this.submitStep(inverse.patches, targetStack);
+    this.undoCallbacks.get(step)?.();
     return inverse;
   }
 

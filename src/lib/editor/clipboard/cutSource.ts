@@ -4,15 +4,19 @@ import type { BranchData } from '@/src/lib/model/branchData';
 import { deleteBranch } from '@/src/lib/model/commands/editTopic';
 import { extractBranch } from '@/src/lib/model/commands/extractBranch';
 import { canEditContent } from '@/src/lib/model/mapInfo';
+import { updateRecordPatch, type Patch } from '@/src/lib/model/patch';
 import type { SyncEngine } from '@/src/lib/sync/syncEngine';
 
-/** Deletes a cut branch from its own map, unless it has changed since `copiedData` was taken. Returns whether it did. */
+/**
+ * Deletes a cut branch from its own map, unless it has changed since `copiedData` was taken.
+ * Resolves with the deletion's patches, or with null when the branch was kept.
+ */
 export async function deleteCutSource(
   engine: SyncEngine,
   mapId: string,
   topicId: string,
   copiedData: BranchData,
-): Promise<boolean> {
+): Promise<Patch[] | null> {
   const source = await engine.loadMap(mapId);
   const { role, isComplete } = source.getStatus();
   const isUnchanged = hashKey([extractBranch(source.document, mapId, topicId)]) === hashKey([copiedData]);
@@ -20,5 +24,11 @@ export async function deleteCutSource(
   const canDelete = deletion.ok && isComplete && isUnchanged && canEditContent(role);
   if (canDelete) source.submit(deletion.patches);
   source.release();
-  return canDelete;
+  return canDelete ? deletion.patches : null;
+}
+
+/** Reverts deleteCutSource, parents first. */
+export function restoreCutSource(engine: SyncEngine, mapId: string, deletionPatches: Patch[]): Promise<void> {
+  const patches = deletionPatches.map(({ entity, id }) => updateRecordPatch(entity, id, { deleted: false }));
+  return engine.submitPatches(mapId, patches.reverse());
 }
