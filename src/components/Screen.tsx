@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sizes, spacing } from '@/constants/tokens';
 import { navigateBack } from '@/src/lib/navigation';
-import { useIsSheetOpen } from '@/src/lib/overlays/sheets';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -25,8 +24,6 @@ interface ScreenProps {
   scrollable?: boolean;
   /** Drawn behind the content. */
   background?: ReactNode;
-  /** Drawn above the whole screen. Sheets go here. */
-  overlay?: ReactNode;
   children: ReactNode;
 }
 
@@ -37,18 +34,15 @@ export function Screen({
   onBack = navigateBack,
   scrollable = true,
   background,
-  overlay,
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const isSheetOpen = useIsSheetOpen();
   const tabBarClearance = useTabBarClearance();
   const paddingBottom = kind === 'tab' ? tabBarClearance : insets.bottom + spacing.xl;
   return (
     <View style={styles.page}>
       {background}
       <View
-        aria-hidden={isSheetOpen}
         style={[
           styles.safeArea,
           { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
@@ -87,7 +81,6 @@ export function Screen({
           )}
         </View>
       </View>
-      {overlay}
     </View>
   );
 }

@@ -12,7 +12,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, sizes, spacing } from '@/constants/tokens';
 import { useBackHandler } from '@/src/lib/device/backHandler';
-import { registerOpenSheet } from '@/src/lib/overlays/sheets';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -100,7 +99,6 @@ export function Sheet({
   const window = useWindowDimensions();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   useBackHandler(onClose);
-  useEffect(() => registerOpenSheet(), []);
   useEffect(() => () => Keyboard.dismiss(), []);
 
   const hasRoomForHeader = window.height - keyboardHeight >= MIN_HEIGHT_WITH_HEADER;

@@ -31,3 +31,8 @@ test('a sheet takes the hardware back button again once its screen is on top', a
 
   expect(screen.queryByText('Apply to branch')).toBeNull();
 });
+
+test('a screen pushed over an open sheet is exposed to screen readers', async () => {
+  await coverOpenSheet();
+  expect(screen.getByRole('heading', { name: 'Recovered' })).toBeOnTheScreen();
+});

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, effects, radii, sizes, spacing } from '@/constants/tokens';
-import { useIsSheetOpen } from '@/src/lib/overlays/sheets';
 import { useOverdueTaskCount } from '@/src/lib/tasks/useOverdueTaskCount';
 
 import { AppText } from '../AppText';
@@ -52,10 +51,8 @@ function TabIcon({ routeName, isSelected, badgeCount }: TabIconProps): ReactElem
   );
 }
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const overdueCount = useOverdueTaskCount();
-  const isSheetOpen = useIsSheetOpen();
-  if (isSheetOpen) return null;
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
       <LinearGradient
