@@ -12,6 +12,7 @@ const test = appTest.extend({
   openMap: ({ admin, openApp }, provideFixture) =>
     provideFixture(async (lines = SMALL_MAP, contextOptions = {}) => {
       const map = await openSeededMap({ admin, openApp }, lines, { fieldsByText: SIDES, contextOptions });
+      await getCenter(map.page, lines.at(-1).trim());
       const getTopicRef = (text) => admin.db.doc(`maps/${map.mapId}/topics/${map.topicIdsByText[text]}`);
       return {
         ...map,

@@ -1,8 +1,8 @@
 import { motion } from '@/constants/tokens';
 import { getBoundingRect, getFrameRect } from '@/src/lib/model/layout/geometry';
 
-import { getRevealingCamera, type Viewport } from './camera';
-import { getFitCamera, getSlideCamera, getTopicCamera } from './cameraTargets';
+import { getRevealingCamera, isSameCamera, type Viewport } from './camera';
+import { getFitCamera, getInitialCamera, getSlideCamera, getTopicCamera } from './cameraTargets';
 import type { CameraState, Direction, MapCanvasHandle } from './canvasTypes';
 import { findNeighborId } from './neighbors';
 import type { SceneStore } from './sceneStore';
@@ -15,6 +15,22 @@ export class CameraController implements MapCanvasHandle {
     private readonly store: SceneStore,
     private readonly startAnimation: (target: CameraState) => void,
   ) {}
+
+  /**
+   * A first load can show the root before its branches. If several topics then arrive at once and the camera
+   * has not moved, this frames them as if they had been there from the start. Returns a function that cancels it.
+   */
+  frameFirstTopics(): () => void {
+    const { layout, camera: startCamera } = this.store;
+    let previousTopicCount = layout.document.topicCount;
+    return layout.document.subscribe(() => {
+      const { topicCount } = layout.document;
+      if (previousTopicCount <= 1 && topicCount > 2 && isSameCamera(this.getDestination(), startCamera)) {
+        this.animateTo(getInitialCamera(layout, this.store.settings.viewport));
+      }
+      previousTopicCount = topicCount;
+    });
+  }
 
   fitToContent(): void {
     this.animateTo(getFitCamera(this.store.layout, this.store.settings.viewport));

@@ -18,6 +18,7 @@ export function useCameraController(
     [store, camera],
   );
   useImperativeHandle(ref, () => controller, [controller]);
+  useLayoutEffect(() => controller.frameFirstTopics(), [controller]);
 
   const previousFocusId = useRef(focusTopicId);
   useLayoutEffect(() => {

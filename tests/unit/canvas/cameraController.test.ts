@@ -1,4 +1,5 @@
 import { CameraController } from '@/src/lib/canvas/cameraController';
+import { createRecordPatch } from '@/src/lib/model/patch';
 import { createTestDocument } from '@/tests/support/branchData';
 import {
   createTestStore,
@@ -30,6 +31,19 @@ test('a one-sided map opens shifted, so that its branches are on screen', () => 
   const { store } = createController({ Research: { side: 'right' }, Product: { side: 'right' } });
   expect(getScreenPoint(store, 'root').x).toBeGreaterThan(0);
   expect(getScreenPoint(store, 'Onboarding flow').x).toBeLessThan(PHONE_VIEWPORT.width);
+});
+
+test.each([
+  ['frames them', 0, 1],
+  ['leaves a camera that the user has moved', 50, 0],
+])('when the branches load after the root, it %s', (_outcome, panDistance, expectedAnimationCount) => {
+  const document = createTestDocument(['Root']);
+  const store = createTestStore(document);
+  const startAnimation = jest.fn();
+  new CameraController(store, startAnimation).frameFirstTopics();
+  store.setCamera({ ...store.camera, x: panDistance });
+  document.applyPatches(['A', 'B'].map((id) => createRecordPatch('topics', id, { parentId: 'root' })));
+  expect(startAnimation).toHaveBeenCalledTimes(expectedAnimationCount);
 });
 
 test('Fit never zooms out past 0.25×', () => {

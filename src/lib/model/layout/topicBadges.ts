@@ -29,7 +29,8 @@ export function listTopicBadges(document: MapDocument, topic: Topic, today: stri
         : { kind: 'dueDate', label, description: `due ${label}` },
     );
   }
-  if (document.getChildIds(topic.id).length > 0) {
+  // Branch totals cost a walk of the whole tree, which a map without tasks can skip.
+  if (document.getChildIds(topic.id).length > 0 && !document.getRecords('tasks').next().done) {
     const stats = document.getBranchStats(topic.id);
     const taskCount = stats.taskCount - (task ? 1 : 0);
     const doneCount = stats.doneTaskCount - (task?.done ? 1 : 0);
