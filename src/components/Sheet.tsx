@@ -9,9 +9,11 @@ import { createContext, use, useEffect, type ReactElement, type ReactNode } from
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDebouncedCallback } from 'use-debounce';
 
 import { colors, radii, sizes, spacing } from '@/constants/tokens';
 import { useBackHandler } from '@/src/lib/device/backHandler';
+import { registerOpenSheet } from '@/src/lib/overlays/sheets';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -21,6 +23,8 @@ const FULL_SNAP_POINTS = ['100%'];
 /** In shorter windows the sheet also covers the screen's header. */
 const MIN_HEIGHT_WITH_HEADER = 640;
 const SCREEN_HEADER_HEIGHT = 68;
+const CLOSED_INDEX = -1;
+const CLOSE_ANIMATION_TIMEOUT_MS = 600;
 
 // The library gives its handle component no custom props.
 const TitleContext = createContext('');
@@ -60,7 +64,7 @@ function Backdrop({
     <BottomSheetBackdrop
       {...props}
       appearsOnIndex={0}
-      disappearsOnIndex={-1}
+      disappearsOnIndex={CLOSED_INDEX}
       opacity={opacity}
       accessibilityLabel="Dismiss sheet"
       style={[style, styles.scrim]}
@@ -98,7 +102,10 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  // The library skips its onClose when a resize, such as the keyboard hiding, interrupts the closing animation.
+  const scheduleClose = useDebouncedCallback(onClose, CLOSE_ANIMATION_TIMEOUT_MS);
   useBackHandler(onClose);
+  useEffect(() => registerOpenSheet(), []);
   useEffect(() => () => Keyboard.dismiss(), []);
 
   const hasRoomForHeader = window.height - keyboardHeight >= MIN_HEIGHT_WITH_HEADER;
@@ -133,6 +140,7 @@ export function Sheet({
           handleComponent={SheetHeader}
           backgroundComponent={SheetBackground}
           backdropComponent={showsPreview ? LightBackdrop : DimmedBackdrop}
+          onAnimate={(_fromIndex, toIndex) => toIndex === CLOSED_INDEX && scheduleClose()}
           onClose={onClose}
           style={{ marginHorizontal }}
         >

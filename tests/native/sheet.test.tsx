@@ -7,6 +7,8 @@ import { Sheet } from '@/src/components/Sheet';
 
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, default: jest.fn(() => null) }));
 
+jest.useFakeTimers();
+
 const INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
 
 function renderSheet() {
@@ -25,4 +27,18 @@ test('the background accepts touches, so that they never reach the backdrop', ()
   const { backgroundComponent: Background } = renderSheet().bottomSheetProps;
   const { props } = render(<Background pointerEvents="none" />).root;
   expect(props.pointerEvents ?? StyleSheet.flatten(props.style).pointerEvents).toBeUndefined();
+});
+
+test('a closing animation that never completes still calls onClose', () => {
+  const { onClose, bottomSheetProps } = renderSheet();
+  bottomSheetProps.onAnimate(0, -1);
+  jest.runAllTimers();
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('the opening animation does not call onClose', () => {
+  const { onClose, bottomSheetProps } = renderSheet();
+  bottomSheetProps.onAnimate(-1, 0);
+  jest.runAllTimers();
+  expect(onClose).not.toHaveBeenCalled();
 });
