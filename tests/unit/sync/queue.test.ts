@@ -1,6 +1,6 @@
 import { acceptCommand } from '@/src/lib/model/commandResult';
 import { addConnection, setConnectionLabel } from '@/src/lib/model/commands/connections';
-import { styleTopic } from '@/src/lib/model/commands/editTopic';
+import { setTextField, styleTopic } from '@/src/lib/model/commands/editTopic';
 import { addTask, updateTask } from '@/src/lib/model/commands/tasks';
 import { changeListPatch, updateRecordPatch } from '@/src/lib/model/patch';
 import { getOutlineLines } from '@/tests/support/branchData';
@@ -111,6 +111,30 @@ describe('a commit', () => {
     await sync.setOnline(owner, true);
     expect(await sync.readServerLines()).toHaveLength(303);
     expect(owner.notices).toEqual([]);
+  });
+});
+
+describe('a lone surrogate', () => {
+  test('is sent as the replacement character', async () => {
+    const owner = await sync.launchClient('owner');
+    typeText(owner, 'A', '😀\uD83D');
+    await sync.runUntilIdle();
+    expect(await sync.readServerLines()).toEqual(['Plan', '  😀\uFFFD', '  B']);
+  });
+
+  test('in the replaced text is not a conflict', async () => {
+    const owner = await sync.launchClient('owner');
+    typeText(owner, 'A', '\uD83D');
+    await sync.runUntilIdle();
+    owner.execute(setTextField(owner.document, 'A', 'text', 'Agenda', '\uD83D'));
+    await sync.runUntilIdle();
+    expect(owner.document.getRecoveredTexts('A')).toEqual([]);
+  });
+
+  test("is replaced in a new map's title", async () => {
+    const owner = await sync.launchClient('owner');
+    const mapId = await sync.runUntilIdle(owner.engine.createMap({ title: '\uDE00Trip' }));
+    expect(await sync.backend.readMap(mapId)).toMatchObject({ title: '\uFFFDTrip' });
   });
 });
 

@@ -2,6 +2,7 @@ import { applyPatch, createRecordPatch, type EntityPatch, type Patch } from '@/s
 import { TEXT_FIELDS, type MapRecord, type Topic } from '@/src/lib/model/records';
 
 import type { CommitPlan, CommitSnapshot } from '../syncServer';
+import { createWellFormedChange } from './loneSurrogates';
 import { getOpId, getTargetKey, isPatch, type Change, type PendingOp } from './pendingOp';
 import { isSharedIdCreation } from './selectBatch';
 
@@ -34,10 +35,11 @@ function resolveCreation(patch: Patch, stored: MapRecord | undefined): Patch {
 
 /** Returns the writes for `op`, and applies it to `records`. */
 function resolveWrites(op: PendingOp, records: Map<string, MapRecord>): Change[] {
-  if (!isPatch(op.change)) return [op.change];
-  const key = getTargetKey(op.change);
+  const change = createWellFormedChange(op.change);
+  if (!isPatch(change)) return [change];
+  const key = getTargetKey(change);
   const stored = records.get(key);
-  const patch = resolveCreation(op.change, stored);
+  const patch = resolveCreation(change, stored);
   const patched = applyPatch(stored, patch);
   if (patched) records.set(key, patched);
   if (patch.entity !== 'topics') return [patch];

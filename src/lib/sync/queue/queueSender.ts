@@ -4,6 +4,7 @@ import { getBackoffDelayMs } from '../backoff';
 import type { EngineContext } from '../engineContext';
 import { isServerError, ServerError } from '../syncServer';
 import { Timer, withTimeout } from '../timing';
+import { replaceLoneSurrogates } from './loneSurrogates';
 import type { OpQueue } from './opQueue';
 import { isMapCreation, type PendingOp } from './pendingOp';
 import { planCommit } from './planCommit';
@@ -105,7 +106,7 @@ export class QueueSender {
     const { clock, server, writeBuffer } = this.context;
     await writeBuffer.flush();
     try {
-      await withTimeout(clock, server.createMap(this.queue.mapId, title));
+      await withTimeout(clock, server.createMap(this.queue.mapId, replaceLoneSurrogates(title)));
       this.acknowledgeOps([op]);
     } catch (error) {
       if (!isServerError(error, 'refused')) throw error;
