@@ -19,7 +19,7 @@ const FAILURE_PATTERNS = [
 export type PasskeyPromptFailure = (typeof FAILURE_PATTERNS)[number]['reason'];
 
 /** An expected failure of the system's passkey prompt. */
-export class PasskeyPromptError extends Error {
+class PasskeyPromptError extends Error {
   override readonly name = 'PasskeyPromptError';
 
   constructor(readonly reason: PasskeyPromptFailure) {

@@ -1,6 +1,6 @@
 import { truncateText } from './text';
 
-export interface TextChange {
+interface TextChange {
   prefix: string;
   inserted: string;
   suffix: string;
@@ -9,7 +9,7 @@ export interface TextChange {
 const LOW_SURROGATE = /[\uDC00-\uDFFF]/;
 
 /** Splits `next` around the part that differs from `previous`, never inside a surrogate pair. */
-export function diffText(previous: string, next: string): TextChange {
+function diffText(previous: string, next: string): TextChange {
   const maxSharedLength = Math.min(previous.length, next.length);
   let start = 0;
   while (start < maxSharedLength && previous[start] === next[start]) start += 1;

@@ -9,7 +9,6 @@ interface Point {
 
 const MOVE_STEP_COUNT = 12;
 const FRAME_MS = 16;
-const LONG_PRESS_MS = 700;
 
 /** Sends a real touch event. `points` lists the fingers that are down. */
 export async function dispatchTouch(
@@ -62,13 +61,6 @@ export async function swipeFinger(page: Page, from: Point, to: Point, { holdMs =
   await dispatchTouch(page, 'touchStart', [from]);
   await moveFingers(page, [from], [to]);
   await page.waitForTimeout(holdMs);
-  await dispatchTouch(page, 'touchEnd', []);
-}
-
-export async function longPressAndDrag(page: Page, from: Point, to: Point) {
-  await dispatchTouch(page, 'touchStart', [from]);
-  await page.waitForTimeout(LONG_PRESS_MS);
-  await moveFingers(page, [from], [to]);
   await dispatchTouch(page, 'touchEnd', []);
 }
 
