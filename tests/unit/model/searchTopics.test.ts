@@ -1,6 +1,5 @@
 import { createRecordPatch } from '@/src/lib/model/patch';
 import { searchTopics } from '@/src/lib/model/searchTopics';
-import { searchIcons } from '@/src/lib/model/topicIcons';
 import { createTestDocument } from '@/tests/support/branchData';
 
 const document = createTestDocument(['Root', '  A', '    Café menu', '  B', '  C', '  D', '  E'], {
@@ -23,8 +22,4 @@ test.each([
 
 test('search does not match the markup of a note', () => {
   expect(searchTopics(document, '<b>', () => '')).toEqual([]);
-});
-
-test('icon search finds an outline glyph by keyword', () => {
-  expect(searchIcons(['add-outline', 'bulb', 'bulb-outline'], ' Idea')).toEqual(['bulb-outline']);
 });

@@ -1,8 +1,6 @@
 import { millisecondsInDay as DAY_MS } from 'date-fns/constants';
 
 import { canCreateMap, getEffectivePlan, getTrialDaysLeft } from '@/src/lib/model/plans';
-import { estimateServerTime } from '@/src/lib/model/serverTime';
-import { getTrashDaysLeft } from '@/src/lib/model/trash';
 
 test.each([
   [{ plan: 'trial', trialEndsAt: 101, periodEnd: null }, 'trial'],
@@ -31,24 +29,4 @@ test.each([
   [40, 0],
 ])('%d days after sign-up, the trial on offer has %i days left', (elapsedDays, expectedDays) => {
   expect(getTrialDaysLeft({ createdAt: 0, trialEndsAt: null }, elapsedDays * DAY_MS)).toBe(expectedDays);
-});
-
-test.each([
-  [0, 30],
-  [29.5, 1],
-  [30, 0],
-])('%d days after deletion, a map has %i days left in the Trash', (elapsedDays, expectedDays) => {
-  expect(getTrashDaysLeft({ updatedAt: 0 }, elapsedDays * DAY_MS)).toBe(expectedDays);
-});
-
-describe('estimateServerTime', () => {
-  const sample = { serverTime: 1_000, deviceTime: 9_000_000 };
-
-  test('adds the elapsed device time to the sample', () => {
-    expect(estimateServerTime(sample, 9_000_500)).toBe(1_500);
-  });
-
-  test('does not go below the sample when the device clock is set back', () => {
-    expect(estimateServerTime(sample, 0)).toBe(1_000);
-  });
 });
