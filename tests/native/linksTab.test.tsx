@@ -7,6 +7,7 @@ import { useToastStore } from '@/src/lib/overlays/toasts';
 import { createTestDocument } from '@/tests/support/branchData';
 import { updateRecordPatch } from '@/src/lib/model/patch';
 
+import { pressButtons } from './support/pressButtons';
 import { renderInEditor } from './support/renderInEditor';
 
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn(), setStringAsync: jest.fn(async () => true) }));
@@ -18,10 +19,6 @@ function renderLinksTab(links = [LINK], role = 'owner') {
   document.applyPatches([updateRecordPatch('topics', 'root', { links })]);
   renderInEditor(<LinksTab topicId="root" />, document, role);
   return { getLinks: () => document.getTopic('root').links };
-}
-
-function pressButtons(...names) {
-  names.forEach((name) => fireEvent.press(screen.getByRole('button', { name })));
 }
 
 async function expectToast(text) {
@@ -53,47 +50,47 @@ test('a link that no app can open gives a message', async () => {
 test('pasting adds the link on the clipboard', async () => {
   Clipboard.getStringAsync.mockResolvedValue('example.org/a\n');
   const { getLinks } = renderLinksTab([]);
-  pressButtons('Paste link');
+  await pressButtons('Paste link');
   await waitFor(() => expect(getLinks()).toEqual(['https://example.org/a']));
 });
 
 test('pasting other text gives a message', async () => {
   Clipboard.getStringAsync.mockResolvedValue('Buy milk');
   renderLinksTab([]);
-  pressButtons('Paste link');
+  await pressButtons('Paste link');
   await expectToast('No link to paste');
 });
 
 test('editing replaces the link', async () => {
   const { getLinks } = renderLinksTab();
-  pressButtons('Options for example.com', 'Edit');
+  await pressButtons('Options for example.com', 'Edit');
   fireEvent.changeText(screen.getByDisplayValue(LINK), 'example.org');
-  pressButtons('Save');
+  await pressButtons('Save');
   await waitFor(() => expect(getLinks()).toEqual(['https://example.org']));
 });
 
 test('a duplicate is refused inside the dialog', async () => {
   renderLinksTab();
-  pressButtons(/Add link/);
+  await pressButtons(/Add link/);
   fireEvent.changeText(screen.getByLabelText('Address'), LINK);
-  pressButtons('Add');
+  await pressButtons('Add');
   expect(await screen.findByText('This topic already has that link.')).toBeOnTheScreen();
 });
 
-test('removing takes the link off the topic', () => {
+test('removing takes the link off the topic', async () => {
   const { getLinks } = renderLinksTab();
-  pressButtons('Options for example.com', 'Remove');
+  await pressButtons('Options for example.com', 'Remove');
   expect(getLinks()).toEqual([]);
 });
 
-test('a viewer can copy a link', () => {
+test('a viewer can copy a link', async () => {
   renderLinksTab([LINK], 'viewer');
-  pressButtons('Options for example.com', 'Copy');
+  await pressButtons('Options for example.com', 'Copy');
   expect(Clipboard.setStringAsync).toHaveBeenCalledWith(LINK);
 });
 
-test('a viewer gets no editing controls', () => {
+test('a viewer gets no editing controls', async () => {
   renderLinksTab([LINK], 'viewer');
-  pressButtons('Options for example.com');
+  await pressButtons('Options for example.com');
   expect(screen.queryByText(/Add link|Paste link|Edit|Remove/, { includeHiddenElements: true })).toBeNull();
 });

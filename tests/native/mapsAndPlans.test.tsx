@@ -1,5 +1,5 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
 import { renderRouter } from 'expo-router/testing-library';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -16,6 +16,8 @@ import { mapInfoSchema } from '@/src/lib/model/mapInfoSchema';
 import { dismissToast } from '@/src/lib/overlays/toasts';
 import { useLiveQuery } from '@/src/lib/queries/useLiveQuery';
 import { ServicesContext } from '@/src/lib/services/services';
+
+import { pressButtons } from './support/pressButtons';
 
 // Metro resolves the library's source, whose gesture callbacks Babel turns into worklets. Jest does not.
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
@@ -75,13 +77,6 @@ function renderScreen(element, { billing = undefined, accountAgeDays = 0, pendin
     ),
   });
   return functions;
-}
-
-async function pressButtons(...names) {
-  for (const name of names) {
-    const button = await screen.findByRole('button', { name });
-    await act(async () => fireEvent.press(button));
-  }
 }
 
 beforeEach(dismissToast);

@@ -20,6 +20,8 @@ import { verifySignInCodeEndpoint } from '@/src/lib/model/api/account';
 import { CallError } from '@/src/lib/model/api/callError';
 import { ServicesContext } from '@/src/lib/services/services';
 
+import { pressButtons } from './support/pressButtons';
+
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
 jest.mock('react-native-passkeys', () => ({ isSupported: jest.fn(), get: jest.fn() }));
 jest.mock('@/src/lib/firebase/auth', () => ({
@@ -76,11 +78,6 @@ const ROUTES = {
 const emitAuthUser = (userId) => subscribeToAuthUser.mock.lastCall[0](userId);
 const setAuthUser = (userId) => act(async () => emitAuthUser(userId));
 
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
 /** An undefined `userId` leaves the session unknown. */
 async function launchApp(initialUrl, userId) {
   renderRouter(ROUTES, { initialUrl });
@@ -89,9 +86,9 @@ async function launchApp(initialUrl, userId) {
 
 async function openCodeScreen() {
   await launchApp('/', null);
-  await pressButton('Continue with e-mail');
+  await pressButtons('Continue with e-mail');
   fireEvent.changeText(screen.getByLabelText('E-mail address'), ' Sam@Example.com ');
-  await pressButton('Send code');
+  await pressButtons('Send code');
   return screen.findByLabelText('Six-digit code');
 }
 
@@ -140,14 +137,14 @@ describe('the gate', () => {
   test('leaves no screen to go back to after sign-out', async () => {
     await launchApp('/', 'sam');
     act(() => router.push('/settings/profile'));
-    await pressButton('Sign out');
+    await pressButtons('Sign out');
     await screen.findByText('Use a passkey');
     expect(router.canGoBack()).toBe(false);
   });
 
   test('starts the next account on My Maps after sign-out', async () => {
     await launchApp('/settings/profile', 'sam');
-    await pressButton('Sign out');
+    await pressButtons('Sign out');
     await screen.findByText('Use a passkey');
     await setAuthUser('ana');
     expect(await screen.findByText('My Maps')).toBeOnTheScreen();
@@ -156,7 +153,7 @@ describe('the gate', () => {
   test('returns to an invitation after switching accounts', async () => {
     await launchApp('/', 'sam');
     act(() => router.push('/invite/abc'));
-    await pressButton('Switch account');
+    await pressButtons('Switch account');
     await screen.findByText('Use a passkey');
     await setAuthUser('ana');
     await screen.findByText('Switch account');
@@ -190,7 +187,7 @@ describe('the code input', () => {
 test('cancelling the passkey prompt shows no error', async () => {
   Passkeys.get.mockRejectedValue(new Error('UserCancelled'));
   await launchApp('/', null);
-  await pressButton('Use a passkey');
+  await pressButtons('Use a passkey');
   await waitFor(() => expect(Passkeys.get).toHaveBeenCalled());
   await screen.findByRole('button', { name: 'Use a passkey', busy: false });
   expect(screen.queryByText("Couldn't sign in")).toBeNull();
