@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { FAILURE_MESSAGES, RETRYABLE_FAILURES } from '@/src/lib/account/failures';
 import type { ActionStatus } from '@/src/lib/account/useAccountAction';
 
-import { Button } from '../Button';
 import { Notice } from '../Notice';
+import { RetryButton } from '../RetryButton';
 
 interface FailureNoticeProps {
   title: string;
@@ -22,11 +22,7 @@ export function FailureNotice({
       tone="danger"
       title={title}
       message={FAILURE_MESSAGES[failure]}
-      action={
-        RETRYABLE_FAILURES.includes(failure) && (
-          <Button label="Retry" variant="outline" size="pill" onPress={retry} />
-        )
-      }
+      action={RETRYABLE_FAILURES.includes(failure) && <RetryButton onPress={retry} />}
     />
   );
 }

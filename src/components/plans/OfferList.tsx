@@ -13,6 +13,7 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Chip, ChipRow } from '../Chip';
 import { Notice } from '../Notice';
+import { RetryButton } from '../RetryButton';
 import { SkeletonRows } from '../SkeletonRows';
 import { PlanBenefits } from './PlanBenefits';
 import { PlanFrame } from './PlanFrame';
@@ -52,7 +53,7 @@ export function OfferList({ billing, currentPlan }: { billing: Billing; currentP
         tone="warning"
         title="Couldn't load prices"
         message="Check your connection and your store account."
-        action={<Button label="Retry" variant="outline" size="pill" onPress={() => void refetch()} />}
+        action={<RetryButton onPress={() => void refetch()} />}
       />
     );
   }

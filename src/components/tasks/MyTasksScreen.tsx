@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/tokens';
-import { Button } from '@/src/components/Button';
 import { EmptyState } from '@/src/components/EmptyState';
 import { Notice } from '@/src/components/Notice';
+import { RetryButton } from '@/src/components/RetryButton';
 import { Screen } from '@/src/components/Screen';
 import { SkeletonRows } from '@/src/components/SkeletonRows';
 import { OfflineBanner } from '@/src/components/sync/OfflineBanner';
@@ -52,9 +52,7 @@ export function MyTasksScreen(): ReactElement {
             icon="alert-circle-outline"
             title="Couldn't refresh your tasks"
             message="This is the last list we had."
-            action={
-              <Button label="Retry" variant="outline" size="pill" busy={isFetching} onPress={refreshTasks} />
-            }
+            action={<RetryButton busy={isFetching} onPress={refreshTasks} />}
           />
         )}
       </View>

@@ -2,8 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/src/components/AppText';
-import { Button } from '@/src/components/Button';
 import { Notice } from '@/src/components/Notice';
+import { RetryButton } from '@/src/components/RetryButton';
 import { SkeletonRows } from '@/src/components/SkeletonRows';
 import { useDocumentValue } from '@/src/lib/editor/editorContext';
 import { getNotePlainText } from '@/src/lib/model/notes/noteText';
@@ -35,7 +35,7 @@ export function LazyNoteTab({ ref, topicId }: NoteEditorProps): ReactElement {
             icon="cloud-offline-outline"
             title="Couldn't load the note editor"
             message="Check your connection and try again."
-            action={<Button label="Retry" variant="outline" size="pill" onPress={() => void refetch()} />}
+            action={<RetryButton onPress={() => void refetch()} />}
           />
           <AppText selectable>{getNotePlainText(note)}</AppText>
         </>
