@@ -1,5 +1,6 @@
 import { applyPatch, type Patch } from './patch';
 import {
+  getRecordKey,
   getReferencedTopicIds,
   ROOT_TOPIC_ID,
   type Attachment,
@@ -181,7 +182,7 @@ export class MapDocument {
     const updates = new Map<string, RecordUpdate>();
     for (const patch of patches) {
       const { entity, id } = patch;
-      const key = `${entity}/${id}`;
+      const key = getRecordKey(entity, id);
       const record = applyPatch(updates.get(key)?.record ?? this.getRecord(entity, id), patch);
       updates.set(key, { entity, id, record });
     }

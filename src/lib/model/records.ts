@@ -133,6 +133,11 @@ export const RECORD_DEFAULTS: { readonly [E in Entity]: RecordFields<E> } = {
   recovered: { topicId: '', field: 'text', value: '', deleted: false },
 };
 
+/** Unique among the records of one map. */
+export function getRecordKey(entity: Entity, id: string): string {
+  return `${entity}/${id}`;
+}
+
 /** Both directions of a pair share one id, which makes a duplicate connection impossible to store. */
 export function getConnectionId(firstTopicId: string, secondTopicId: string): string {
   return [firstTopicId, secondTopicId].sort().join('_');

@@ -1,6 +1,6 @@
 import type { MapDocument } from '../mapDocument';
-import { getReferencedTopicIds, type Entity } from '../records';
-import { getFieldValue, getRecordKey, type RecordDelta, type UndoStep } from './undoStep';
+import { getRecordKey, getReferencedTopicIds, type Entity } from '../records';
+import { getFieldValue, type RecordDelta, type UndoStep } from './undoStep';
 
 /** Changes to these fields are side effects (upload progress, renumbering, folding), not a teammate's content. */
 const INCIDENTAL_FIELDS = new Set(['status', 'order', 'collapsed', 'attachmentIds']);

@@ -1,6 +1,6 @@
 import type { MapDocument } from '../mapDocument';
 import { applyPatch, type ListChange, type Patch } from '../patch';
-import type { Entity, MapRecord, Topic } from '../records';
+import { getRecordKey, type Entity, type MapRecord, type Topic } from '../records';
 
 export type FieldValues = Record<string, unknown>;
 
@@ -19,10 +19,6 @@ export interface RecordDelta {
 
 /** Keyed by getRecordKey, in the order of the first write. */
 export type UndoStep = Map<string, RecordDelta>;
-
-export function getRecordKey(entity: Entity, id: string): string {
-  return `${entity}/${id}`;
-}
 
 export function getFieldValue(record: MapRecord, field: string): unknown {
   return record[field as keyof MapRecord];

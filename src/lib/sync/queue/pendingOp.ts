@@ -1,7 +1,6 @@
 import type { MapInfo } from '@/src/lib/model/mapInfo';
 import { applyPatch, createRecordPatch, type Patch } from '@/src/lib/model/patch';
-import { ROOT_TOPIC_ID, type Entity, type MapRecord } from '@/src/lib/model/records';
-import { getRecordKey } from '@/src/lib/model/undo/undoStep';
+import { getRecordKey, ROOT_TOPIC_ID, type Entity, type MapRecord } from '@/src/lib/model/records';
 
 export type MapFields = Partial<Pick<MapInfo, 'title' | 'themeId'>>;
 
