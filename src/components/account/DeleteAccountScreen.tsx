@@ -15,9 +15,9 @@ import { FailureNotice } from '../auth/FailureNotice';
 import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { Screen } from '../Screen';
-import { FactList, type Fact } from './FactList';
+import { DescriptionList, type DescriptionItem } from './DescriptionList';
 
-const DELETED_DATA: Fact[] = [
+const DELETED_DATA: DescriptionItem[] = [
   {
     icon: 'git-network-outline',
     title: 'Every map you own',
@@ -57,7 +57,7 @@ export function DeleteAccountScreen(): ReactElement {
         <AppText variant="rowTitle">{deletionDate}</AppText>. Sign in before then to cancel and keep
         everything.
       </AppText>
-      <FactList title="What goes" facts={DELETED_DATA} iconColor={colors.danger} />
+      <DescriptionList title="What goes" items={DELETED_DATA} iconColor={colors.danger} />
       <Notice
         icon="card-outline"
         tone="warning"

@@ -4,9 +4,9 @@ import { colors } from '@/constants/tokens';
 
 import { WebProductNote } from '../plans/WebProductNote';
 import { Screen } from '../Screen';
-import { FactList, type Fact } from './FactList';
+import { DescriptionList, type DescriptionItem } from './DescriptionList';
 
-const FEATURES: Fact[] = [
+const FEATURES: DescriptionItem[] = [
   {
     icon: 'git-network-outline',
     title: 'Build maps',
@@ -39,7 +39,7 @@ const FEATURES: Fact[] = [
   },
 ];
 
-const COMPATIBILITY: Fact[] = [
+const COMPATIBILITY: DescriptionItem[] = [
   {
     icon: 'shield-checkmark-outline',
     title: 'Your maps are safe here',
@@ -51,8 +51,8 @@ const COMPATIBILITY: Fact[] = [
 export function PhoneFeaturesScreen(): ReactElement {
   return (
     <Screen kind="stack" title="On your phone">
-      <FactList title="What this app does" facts={FEATURES} iconColor={colors.accent} />
-      <FactList title="Maps from the web" facts={COMPATIBILITY} iconColor={colors.info} />
+      <DescriptionList title="What this app does" items={FEATURES} iconColor={colors.accent} />
+      <DescriptionList title="Maps from the web" items={COMPATIBILITY} iconColor={colors.info} />
       <WebProductNote />
     </Screen>
   );

@@ -6,31 +6,31 @@ import type { IconName } from '../Icon';
 import { IconTile, ListRow } from '../ListRow';
 import { Section } from '../Section';
 
-export interface Fact {
+export interface DescriptionItem {
   icon: IconName;
   title: string;
   description: string;
 }
 
-interface FactListProps {
+interface DescriptionListProps {
   title: string;
-  facts: Fact[];
+  items: DescriptionItem[];
   iconColor: string;
 }
 
 /** A titled card of read-only rows. Descriptions are never truncated, unlike a row's caption. */
-export function FactList({ title, facts, iconColor }: FactListProps): ReactElement {
+export function DescriptionList({ title, items, iconColor }: DescriptionListProps): ReactElement {
   return (
     <Section title={title}>
       <Card>
-        {facts.map((fact) => (
+        {items.map((item) => (
           <ListRow
-            key={fact.title}
-            title={fact.title}
-            leading={<IconTile icon={fact.icon} color={iconColor} />}
+            key={item.title}
+            title={item.title}
+            leading={<IconTile icon={item.icon} color={iconColor} />}
           >
             <AppText variant="caption" tone="secondary">
-              {fact.description}
+              {item.description}
             </AppText>
           </ListRow>
         ))}
