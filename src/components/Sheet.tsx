@@ -6,8 +6,8 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { createContext, use, useEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDebouncedCallback } from 'use-debounce';
 
@@ -106,7 +106,8 @@ export function Sheet({
   const scheduleClose = useDebouncedCallback(onClose, CLOSE_ANIMATION_TIMEOUT_MS);
   useBackHandler(onClose);
   useEffect(() => registerOpenSheet(), []);
-  useEffect(() => () => Keyboard.dismiss(), []);
+  // React Native's Keyboard.dismiss blurs only a TextInput, and the note's rich-text input is not one.
+  useEffect(() => () => void KeyboardController.dismiss(), []);
 
   const hasRoomForHeader = window.height - keyboardHeight >= MIN_HEIGHT_WITH_HEADER;
   const topInset = insets.top + (hasRoomForHeader ? SCREEN_HEADER_HEIGHT : spacing.sm);

@@ -1,6 +1,7 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { render } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { StyleSheet, Text } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { Sheet } from '@/src/components/Sheet';
@@ -41,4 +42,11 @@ test('the opening animation does not call onClose', () => {
   bottomSheetProps.onAnimate(-1, 0);
   jest.runAllTimers();
   expect(onClose).not.toHaveBeenCalled();
+});
+
+test('unmounting dismisses the keyboard of any native input', () => {
+  renderSheet();
+  KeyboardController.dismiss.mockClear();
+  screen.unmount();
+  expect(KeyboardController.dismiss).toHaveBeenCalledTimes(1);
 });
