@@ -1,6 +1,6 @@
 import { readdirSync } from 'node:fs';
 
-import { screen } from 'expo-router/testing-library';
+import { screen, waitFor } from 'expo-router/testing-library';
 
 import { launchOfflineApp } from './support/launchOfflineApp';
 
@@ -40,4 +40,11 @@ test('the table lists every route file', () => {
 test.each(ROUTES)('a deep link to $url renders its screen', async ({ url, isSignedIn, expectedText }) => {
   await launchOfflineApp(url, { isSignedIn });
   expect(await screen.findAllByText(expectedText)).not.toHaveLength(0);
+});
+
+test.each(['/map/uncached', '/p/abcdefghjk'])('%s disables the full-screen back swipe', async (url) => {
+  await launchOfflineApp(url);
+  await waitFor(() =>
+    expect(screen.UNSAFE_queryAllByProps({ fullScreenSwipeEnabled: false })).not.toHaveLength(0),
+  );
 });

@@ -9,6 +9,9 @@ import { connectQueryManagers, createQueryClient } from '@/src/lib/queries/query
 import { AccountScope } from './AccountScope';
 import { RouteGate } from './RouteGate';
 
+/** By default, iOS 26 treats a rightward swipe anywhere as "back", which competes with panning the canvas. */
+const CANVAS_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
 const signedOutQueryClient = createQueryClient();
 
 function RootStack({ isSignedIn }: { isSignedIn: boolean }): ReactElement | null {
@@ -23,6 +26,8 @@ function RootStack({ isSignedIn }: { isSignedIn: boolean }): ReactElement | null
       <Stack.Protected guard={!isSignedIn}>
         <Stack.Screen name="(auth)" options={{ animation: 'none' }} />
       </Stack.Protected>
+      <Stack.Screen name="map/[id]" options={CANVAS_SCREEN_OPTIONS} />
+      <Stack.Screen name="p/[slug]" options={CANVAS_SCREEN_OPTIONS} />
     </Stack>
   );
 }
