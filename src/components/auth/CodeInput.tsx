@@ -34,7 +34,6 @@ export function CodeInput({ code, onChange }: CodeInputProps): ReactElement {
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         autoFocus
-        caretHidden
         inputMode="numeric"
         autoComplete="one-time-code"
         style={styles.input}
@@ -56,6 +55,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   activeBox: { borderColor: colors.accent },
+  // The opacity also hides the caret. caretHidden would remove Paste from Android's long-press menu.
   // iOS delivers no touches to a view whose opacity is below 0.01.
   input: { position: 'absolute', width: '100%', height: '100%', opacity: 0.02, color: colors.transparent },
 });
