@@ -16,7 +16,13 @@ const LISTENER_METHODS = ['watchRole', 'watchMap', 'watchRecords'];
 /** Longer than the engine's timeout, so the request reaches the server after its retry. */
 const STALL_MS = 25_000;
 
-export const NO_FAULTS = { maxLatencyMs: 10, lostReplyRate: 0, stallRate: 0, listenerErrorRate: 0 };
+export const NO_FAULTS = {
+  maxLatencyMs: 10,
+  lostReplyRate: 0,
+  stallRate: 0,
+  listenerErrorRate: 0,
+  isStreamHung: false,
+};
 
 /** Sits between one app process and a SyncServer, and adds latency, outages, lost replies and stalls. */
 export class SimulatedNetwork {
@@ -37,7 +43,9 @@ export class SimulatedNetwork {
         ]),
       ),
       watchConnection: (listener) => this.watchConnection(listener),
-      resetConnection: async () => {},
+      resetConnection: async () => {
+        options.faults.isStreamHung = false;
+      },
     };
   }
 
@@ -103,7 +111,7 @@ export class SimulatedNetwork {
     };
     this.subscriptions.add(subscription);
     // A stalled listener delivers nothing until the next reconnect.
-    if (this.isOnline && !random.nextBoolean(faults.stallRate)) subscription.resume();
+    if (this.isOnline && !faults.isStreamHung && !random.nextBoolean(faults.stallRate)) subscription.resume();
     return removeListener;
   }
 

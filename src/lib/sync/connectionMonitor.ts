@@ -37,6 +37,12 @@ export class ConnectionMonitor {
     this.resetConnection();
   }
 
+  /** All listeners share one stream, on which the SDK waits 10 minutes for a hung request without reporting it. */
+  handleListenerTimeout(): void {
+    // While offline, retryTimer resets the connection.
+    if (!this.isOffline) this.resetConnection();
+  }
+
   stop(): void {
     this.isStopped = true;
     this.stopWatching();

@@ -19,6 +19,7 @@ export interface ControllerHost {
   /** Reaches the map's current controller, since a closing screen can submit after it released its session. */
   submitChanges: (changes: readonly Change[]) => void;
   onChange: () => void;
+  onListenerTimeout: () => void;
   /** The map has no session, op or replica left. */
   onIdle: () => void;
 }
@@ -165,7 +166,13 @@ export class MapController {
 
   private openReplica(): MapReplica {
     if (this.replica) return this.replica;
-    const replica = new MapReplica(this.context, this.queue, this.handleChange, this.host.submitChanges);
+    const replica = new MapReplica(
+      this.context,
+      this.queue,
+      this.handleChange,
+      this.host.submitChanges,
+      this.host.onListenerTimeout,
+    );
     this.replica = replica;
     Promise.all([this.host.started, this.closingReplica])
       .then(() => (this.isStopped ? undefined : replica.load()))

@@ -178,6 +178,7 @@ export class SyncEngine {
       isOffline: () => this.connection.isOffline,
       submitChanges: (changes) => this.getController(mapId).submitChanges(changes),
       onChange: () => this.handleChange(),
+      onListenerTimeout: () => this.connection.handleListenerTimeout(),
       onIdle: () => {
         this.controllers.delete(mapId);
         void controller.stop();

@@ -40,6 +40,15 @@ describe('opening a map', () => {
     expect(owner.document.topicCount).toBeLessThan(2_000);
   });
 
+  test('on a hung listen stream resets the connection', async () => {
+    const sync = await createSyncFixture();
+    const owner = await sync.launchClient('owner', { mapId: null });
+    owner.faults.isStreamHung = true;
+    owner.openMap(MAP_ID);
+    await sync.backend.clock.advance(20_000);
+    expect(owner.status).toMatchObject({ phase: 'ready', isOffline: false });
+  });
+
   test('again reads no record when nothing changed', async () => {
     const sync = await createIdleMapFixture(1_000);
     const owner = await sync.launchClient('owner');

@@ -8,7 +8,7 @@ import { areFieldsEqual } from '../equality';
 import type { OpQueue } from '../queue/opQueue';
 import { getOpTarget, MAP_TARGET, type ChangeTarget, type PendingOp } from '../queue/pendingOp';
 import { LocalCopy } from '../storage/localCopy';
-import { ServerError } from '../syncServer';
+import { isServerError, ServerError } from '../syncServer';
 import { Timer } from '../timing';
 import { MapSubscription } from './mapSubscription';
 import { MapView } from './mapView';
@@ -41,6 +41,7 @@ export class MapReplica {
     private readonly queue: OpQueue,
     private readonly onChange: () => void,
     private readonly submitPatches: (patches: Patch[]) => void,
+    private readonly onListenerTimeout: () => void,
   ) {
     this.copy = new LocalCopy(context, queue.mapId);
     this.view = new MapView(this.copy, queue);
@@ -136,6 +137,7 @@ export class MapReplica {
   private handleError(error: unknown): void {
     if (!(error instanceof ServerError)) this.context.reportError(error);
     this.unsubscribe();
+    if (isServerError(error, 'timeout')) this.onListenerTimeout();
     this.retryTimer.restart(getBackoffDelayMs(this.failureCount));
     this.failureCount += 1;
     this.onChange();
