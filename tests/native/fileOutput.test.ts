@@ -25,6 +25,11 @@ test('shareFile hands the system a file with the exact name, bytes and type', as
   expect({ name: file.name, mime: mimeType, bytes: await file.bytes() }).toEqual(DOCUMENT);
 });
 
+test('shareFile percent-encodes the characters that java.net.URI rejects', async () => {
+  await shareFile({ ...DOCUMENT, name: 'Plan [v2]^.pdf' });
+  expect(shareAsync.mock.lastCall[0]).toMatch(/\/Plan%20%5Bv2%5D%5E\.pdf$/);
+});
+
 test('shareFile keeps two files of one name distinct', async () => {
   await shareFile(DOCUMENT);
   await shareFile({ ...DOCUMENT, bytes: new Uint8Array([9]) });

@@ -14,10 +14,13 @@ const OUTPUT_DIRECTORY = 'Output';
 const TEMPORARY_DIRECTORIES = [OUTPUT_DIRECTORY, 'DocumentPicker', 'ImagePicker'];
 /** What Directory.pickDirectoryAsync rejects with on iOS and on Android. */
 const CANCELLATION_CODES = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
+/** Paths.join does not percent-encode these, and on Android java.net.URI rejects them. */
+const UNENCODED_URI_CHARACTERS = /[[\]^]/g;
 
 /** Other apps show the name in the URI, and may read the file long after the share sheet has closed. */
 function writeTemporaryFile({ name, bytes }: OutputFile): string {
-  const file = new File(Paths.cache, OUTPUT_DIRECTORY, createId(), sanitizeFileName(name));
+  const uri = Paths.join(Paths.cache, OUTPUT_DIRECTORY, createId(), sanitizeFileName(name));
+  const file = new File(uri.replace(UNENCODED_URI_CHARACTERS, encodeURIComponent));
   file.create({ intermediates: true });
   file.write(bytes);
   return file.uri;
