@@ -119,6 +119,8 @@ export function Sheet({
       role="dialog"
       aria-modal
       aria-label={title}
+      // VoiceOver's escape gesture reaches only native ancestors.
+      collapsable={false}
       onAccessibilityEscape={onClose}
       style={[styles.overlay, { bottom: keyboardHeight }]}
     >

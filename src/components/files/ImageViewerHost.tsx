@@ -19,6 +19,8 @@ function ImageViewer({ uri, title, onSave, onShare }: ViewerImage): ReactElement
       role="dialog"
       aria-modal
       aria-label={title}
+      // VoiceOver's escape gesture reaches only native ancestors.
+      collapsable={false}
       onAccessibilityEscape={closeImageViewer}
       style={[StyleSheet.absoluteFill, styles.viewer]}
     >

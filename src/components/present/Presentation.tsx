@@ -59,6 +59,8 @@ export function Presentation({ document, themeId, onExit }: PresentationProps): 
       role="dialog"
       aria-modal
       aria-label="Presentation"
+      // VoiceOver's escape gesture reaches only native ancestors.
+      collapsable={false}
       onAccessibilityEscape={onExit}
       onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)}
       style={[StyleSheet.absoluteFill, styles.page]}
