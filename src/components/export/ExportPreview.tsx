@@ -7,9 +7,9 @@ import type { ExportPreviewContent } from '@/src/lib/export/exportTypes';
 import type { ExportState } from '@/src/lib/export/useExport';
 
 import { AppText } from '../AppText';
-import { Button } from '../Button';
 import { Notice } from '../Notice';
 import { ProgressBar } from '../ProgressBar';
+import { RetryButton } from '../RetryButton';
 
 const PREVIEW_INDENT = '    ';
 
@@ -97,7 +97,7 @@ export function ExportPreview({ state, background, onRetry }: ExportPreviewProps
           tone="danger"
           title="Couldn't export this map"
           message="Try again, or choose another format."
-          action={<Button label="Retry" variant="outline" size="pill" onPress={onRetry} />}
+          action={<RetryButton onPress={onRetry} />}
         />
       )}
     </View>

@@ -3,20 +3,20 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { getMapTheme } from '@/constants/mapThemes';
 import { spacing } from '@/constants/tokens';
-import { useSessionStatus } from '@/src/lib/editor/editorContext';
+import { useThemeId } from '@/src/lib/editor/editorContext';
 import { EXPORT_FORMATS, type ExportFormat } from '@/src/lib/export/exportFormats';
 import type { ExportOptions } from '@/src/lib/export/exportTypes';
 import { useCaptureRequest } from '@/src/lib/export/useCaptureRequest';
 import { useExport } from '@/src/lib/export/useExport';
 import { runFileAction } from '@/src/lib/files/fileActions';
 import { formatFileSize } from '@/src/lib/model/fileSize';
-import { DEFAULT_THEME_ID } from '@/src/lib/model/mapInfo';
 import { formatCount } from '@/src/lib/model/text';
 
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Chip, ChipRow } from '../Chip';
 import { Notice } from '../Notice';
+import { RetryButton } from '../RetryButton';
 import { Sheet } from '../Sheet';
 import { CaptureStage } from './CaptureStage';
 import { ExportOptionsForm } from './ExportOptionsForm';
@@ -31,7 +31,7 @@ const DEFAULT_OPTIONS: ExportOptions = {
 };
 
 export function ExportSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const themeId = useSessionStatus(({ map }) => map?.themeId ?? DEFAULT_THEME_ID);
+  const themeId = useThemeId();
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
   const { request, captureDrawing } = useCaptureRequest();
   const state = useExport(options, captureDrawing);
@@ -83,7 +83,7 @@ export function ExportSheet({ onClose }: { onClose: () => void }): ReactElement 
               tone="warning"
               title={`${formatCount(warning.count, 'file')} couldn't be downloaded`}
               message="The ZIP lists what's missing."
-              action={<Button label="Retry" variant="outline" size="pill" onPress={restartExport} />}
+              action={<RetryButton onPress={restartExport} />}
             />
           )}
           <ExportPreview state={state} background={getMapTheme(themeId).background} onRetry={restartExport} />

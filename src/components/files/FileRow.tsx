@@ -13,10 +13,10 @@ import type { Attachment } from '@/src/lib/model/records';
 import { showMenu } from '@/src/lib/overlays/dialogs';
 import { useServices } from '@/src/lib/services/services';
 
-import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { ListRow } from '../ListRow';
 import { ProgressBar } from '../ProgressBar';
+import { RetryButton } from '../RetryButton';
 import { FileThumbnail } from './FileThumbnail';
 
 interface FileRowProps {
@@ -70,15 +70,7 @@ export function FileRow({ attachment, uploaderName }: FileRowProps): ReactElemen
       onPress={canOpen ? () => runAction('open') : undefined}
       action={
         <View style={styles.actions}>
-          {canRetry && (
-            <Button
-              label="Retry"
-              accessibilityLabel={`Retry ${fileName}`}
-              variant="outline"
-              size="pill"
-              onPress={retryUpload}
-            />
-          )}
+          {canRetry && <RetryButton accessibilityLabel={`Retry ${fileName}`} onPress={retryUpload} />}
           {canCancel && (
             <IconButton
               icon="close"

@@ -1,9 +1,9 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
-import { TRASH_RETENTION_DAYS } from '@/constants/limits';
 import { canEditContent } from '@/src/lib/model/mapInfo';
 import type { AttachmentStatus } from '@/src/lib/model/records';
+import { TRASH_RETENTION_MS } from '@/src/lib/model/trash';
 import type { MapSession } from '@/src/lib/sync/mapSessionTypes';
 
 import { fileRefSchema } from './fileRef';
@@ -25,7 +25,7 @@ export type JobState = AttachmentStatus | 'unknown' | 'saved' | 'deleted' | 'ina
 /** Undo can bring back a deleted attachment, and the Trash or Recovered an inaccessible map. */
 export const INACTIVE_RETENTION_MS = {
   deleted: millisecondsInDay,
-  inaccessible: TRASH_RETENTION_DAYS * millisecondsInDay,
+  inaccessible: TRASH_RETENTION_MS,
 };
 
 export function getJobState(job: UploadJob, session: MapSession): JobState {

@@ -4,13 +4,14 @@ import { useIsOnline } from '@/src/lib/device/network';
 import { reportError } from '@/src/lib/errorReporting';
 import { isImageMime } from '@/src/lib/model/mimeTypes';
 import type { Attachment } from '@/src/lib/model/records';
+import { SerialExecutor } from '@/src/lib/sync/concurrency';
 
 import { FileUnavailableError } from './downloadFile';
 import { getFileRef } from './fileRef';
 import { useAccountFiles } from './filesContext';
 
 /** Thumbnails download one after another: twenty at once could hold 200 MB in memory. */
-let lastDownload: Promise<unknown> = Promise.resolve();
+const downloads = new SerialExecutor();
 
 /** Null for a document, and for an image until it is on this device. */
 export function useThumbnailUri(mapId: string, { id, mime, sizeBytes, status }: Attachment): string | null {
@@ -25,11 +26,9 @@ export function useThumbnailUri(mapId: string, { id, mime, sizeBytes, status }: 
     async function loadThumbnail(): Promise<void> {
       let localUri = await files.findUri(file);
       if (!localUri && canDownload) {
-        const download = async (): Promise<void> => {
+        await downloads.run(async () => {
           if (isCurrent) await files.getBytes(file);
-        };
-        lastDownload = lastDownload.then(download, download);
-        await lastDownload;
+        });
         localUri = await files.findUri(file);
       }
       if (isCurrent) setUri(localUri);
