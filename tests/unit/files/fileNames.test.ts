@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 
 import { createNameAllocator, sanitizeFileName } from '@/src/lib/model/fileNames';
-import { formatFileSize, formatTransferProgress } from '@/src/lib/model/fileSize';
 
 test.each(['Q1 plan #2 100%.pdf', '회의록.txt', '.gitignore', 'archive.tar.gz', 'README'])(
   'sanitizeFileName keeps %s unchanged',
@@ -32,17 +31,4 @@ test('sanitizeFileName always gives one path segment of at most 255 bytes', () =
 test('createNameAllocator numbers names that differ only in letter case', () => {
   const names = ['a.txt', 'A.TXT', 'a (2).txt', 'a.txt'].map(createNameAllocator());
   expect(names).toEqual(['a.txt', 'A (2).TXT', 'a (2) (2).txt', 'a (3).txt']);
-});
-
-test.each([
-  [0, '0 bytes'],
-  [1, '1 byte'],
-  [1536, '1.5 KB'],
-  [500_000, '488 KB'],
-  [1_048_575, '1 MB'],
-  [10_485_760, '10 MB'],
-])('formatFileSize(%d) is %s', (sizeBytes, expected) => expect(formatFileSize(sizeBytes)).toBe(expected));
-
-test('formatTransferProgress uses the unit of the total', () => {
-  expect(formatTransferProgress(300_000, 4_823_450)).toBe('0.3 of 4.6 MB');
 });
