@@ -12,31 +12,18 @@ import { FilesContext } from '@/src/lib/files/filesContext';
 import { ServicesContext } from '@/src/lib/services/services';
 
 import { createTestDocument } from '../../support/branchData';
+import { createTestSession } from '../../support/testSession';
 
 const SAFE_AREA_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, bottom: 34, left: 0, right: 0 },
 };
-const OFFLINE_STATUS = {
-  phase: 'ready',
-  isComplete: true,
-  map: { title: 'Launch', themeId: 'offshoot' },
-  role: 'owner',
-  pendingCount: 0,
-  isOffline: true,
-};
+const OFFLINE_STATUS = { map: { title: 'Launch', themeId: 'offshoot' }, isOffline: true };
 
 /** Renders `element` in an offline editor of the user "sam", with the real file cache and upload queue. */
 export async function renderWithFiles(element, services = { fileStore: {} }) {
   const document = createTestDocument(['Launch', '  Research']);
-  const session = {
-    mapId: 'map',
-    document,
-    getStatus: () => OFFLINE_STATUS,
-    subscribe: () => () => undefined,
-    submit: (patches) => document.applyPatches(patches),
-    release: () => undefined,
-  };
+  const { session } = createTestSession(document, OFFLINE_STATUS);
   const files = new AccountFiles('sam', services.fileStore, () => session);
   render(
     <SafeAreaProvider initialMetrics={SAFE_AREA_METRICS}>

@@ -3,21 +3,11 @@ import { subscribeToStaleState } from '@/src/lib/editor/reconcileState';
 import { deleteBranch, setTextField } from '@/src/lib/model/commands/editTopic';
 import { addTopic } from '@/src/lib/model/commands/insertBranch';
 import { createTestDocument, getOutlineLines } from '@/tests/support/branchData';
+import { createTestSession } from '@/tests/support/testSession';
 
 function createEditor(lines = ['Root', '  A'], title = 'Plan') {
   const document = createTestDocument(lines);
-  const submittedPatches = [];
-  const session = {
-    mapId: 'map',
-    document,
-    getStatus: () => ({ phase: 'ready', isComplete: true, role: 'owner', map: { title } }),
-    subscribe: () => () => undefined,
-    submit: (patches) => {
-      submittedPatches.push(...patches);
-      document.applyPatches(patches);
-    },
-    updateMap: jest.fn(),
-  };
+  const { session, submittedPatches } = createTestSession(document, { map: { title } });
   const editor = new Editor(session, 'user');
   subscribeToStaleState(editor);
   return { editor, document, session, submittedPatches, textEntry: editor.textEntry };
