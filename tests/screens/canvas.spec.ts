@@ -6,25 +6,12 @@ import { openSeededMap } from '../e2e/support/editor';
 import { expect, test } from '../e2e/support/fixtures';
 import { dispatchTouch, getSettledCenter, moveFingers, pinchFingers } from '../e2e/support/touch';
 import { captureScreen } from './support/captureScreen';
+import { LAUNCH_OUTLINE } from './support/launchOutline';
 
 function openLaunchMap(fixtures) {
   const today = toCalendarDate(new Date());
-  const lines = [
-    'Spring launch',
-    '  Research',
-    '    User interviews',
-    '    Pricing survey',
-    '    Competitors',
-    '      Direct',
-    '      Indirect',
-    '  Product',
-    '    Onboarding flow',
-    '    Beta build',
-    '  Marketing',
-    '    Landing page',
-    '    Press kit',
-    '    ',
-  ];
+  const emptyTopicLine = '    ';
+  const lines = [...LAUNCH_OUTLINE, emptyTopicLine];
   const fieldsByText = {
     Research: { side: 'right' },
     Product: { side: 'right' },

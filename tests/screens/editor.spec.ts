@@ -6,25 +6,10 @@ import { getEntryField, openEditor, openSeededMap, tapButtons } from '../e2e/sup
 import { expect, test } from '../e2e/support/fixtures';
 import { setAirplaneMode } from '../e2e/support/network';
 import { captureScreen } from './support/captureScreen';
-
-const OUTLINE = [
-  'Spring launch',
-  '  Research',
-  '    User interviews',
-  '    Pricing survey',
-  '    Competitors',
-  '      Direct',
-  '      Indirect',
-  '  Product',
-  '    Onboarding flow',
-  '    Beta build',
-  '  Marketing',
-  '    Landing page',
-  '    Press kit',
-];
+import { LAUNCH_OUTLINE } from './support/launchOutline';
 
 function openLaunchMap(fixtures) {
-  return openSeededMap(fixtures, OUTLINE, {
+  return openSeededMap(fixtures, LAUNCH_OUTLINE, {
     fieldsByText: {
       Research: { side: 'right' },
       Product: { side: 'right' },

@@ -1,0 +1,15 @@
+export const LAUNCH_OUTLINE = [
+  'Spring launch',
+  '  Research',
+  '    User interviews',
+  '    Pricing survey',
+  '    Competitors',
+  '      Direct',
+  '      Indirect',
+  '  Product',
+  '    Onboarding flow',
+  '    Beta build',
+  '  Marketing',
+  '    Landing page',
+  '    Press kit',
+];
