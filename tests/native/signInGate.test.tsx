@@ -14,7 +14,13 @@ import { Button } from '@/src/components/Button';
 import { useSession } from '@/src/lib/account/session';
 import { clearSignInProgress } from '@/src/lib/account/signInProgress';
 import { useSignOut } from '@/src/lib/account/useSignOut';
-import { signInWithToken, signOutOfFirebase, subscribeToAuthUser } from '@/src/lib/firebase/auth';
+import { clearAccountFiles } from '@/src/lib/files/accountFiles';
+import {
+  signInWithToken,
+  signOutOfFirebase,
+  subscribeToAuthUser,
+  waitForAuthState,
+} from '@/src/lib/firebase/auth';
 import { callFunction } from '@/src/lib/firebase/callFunction';
 import { verifySignInCodeEndpoint } from '@/src/lib/model/api/account';
 import { CallError } from '@/src/lib/model/api/callError';
@@ -28,6 +34,7 @@ jest.mock('@/src/lib/firebase/auth', () => ({
   signInWithToken: jest.fn(),
   signOutOfFirebase: jest.fn(),
   subscribeToAuthUser: jest.fn(),
+  waitForAuthState: jest.fn(),
 }));
 jest.mock('@/src/lib/firebase/callFunction', () => ({ callFunction: jest.fn() }));
 jest.mock('@/src/lib/firebase/profile', () => ({}));
@@ -159,6 +166,19 @@ describe('the gate', () => {
     await screen.findByText('Switch account');
     expect(screen).toHavePathname('/invite/abc');
   });
+});
+
+test('signing out before Firebase Auth has restored the session clears the data', async () => {
+  let restoreSession;
+  const restoration = new Promise((resolve) => (restoreSession = resolve)).then(() => emitAuthUser('sam'));
+  waitForAuthState.mockReturnValueOnce(restoration);
+  signOutOfFirebase.mockImplementation(() => restoration.then(() => emitAuthUser(null)));
+  await AsyncStorage.setItem('offshoot/session', JSON.stringify({ formatVersion: 1, value: 'sam' }));
+  await launchApp('/settings/profile', undefined);
+  await pressButtons('Sign out');
+  await act(async () => restoreSession());
+  await screen.findByText('Use a passkey');
+  await waitFor(() => expect(clearAccountFiles).toHaveBeenCalledWith('sam'));
 });
 
 describe('the code input', () => {

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { useUnsentUploadCount } from '@/src/lib/files/filesContext';
-import { signOutOfFirebase } from '@/src/lib/firebase/auth';
+import { signOutOfFirebase, waitForAuthState } from '@/src/lib/firebase/auth';
 import { callFunction } from '@/src/lib/firebase/callFunction';
 import { useSyncEngine, useSyncSummary } from '@/src/lib/mapSync/syncContext';
 import { revokeSessionsEndpoint } from '@/src/lib/model/api/account';
@@ -41,6 +41,8 @@ export function useSignOut({ everywhere, keepRoute }: SignOutOptions = {}): Acco
   const lossWarning = useLossWarning();
 
   async function signOut(): Promise<void> {
+    // A session that is restored during the sign-out would reset isSignOutRequested, and keep the data.
+    await waitForAuthState();
     if (everywhere) await callFunction(revokeSessionsEndpoint, {});
     if (!keepRoute) router.replace('/');
     clearSignInProgress();

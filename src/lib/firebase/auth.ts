@@ -6,6 +6,11 @@ export function subscribeToAuthUser(listener: (userId: string | null) => void): 
   return onAuthStateChanged(getFirebase().auth, (user) => listener(user?.uid ?? null));
 }
 
+/** Resolves once Firebase Auth has restored the stored session, or found none. */
+export function waitForAuthState(): Promise<void> {
+  return getFirebase().auth.authStateReady();
+}
+
 export async function signInWithToken(token: string): Promise<void> {
   await signInWithCustomToken(getFirebase().auth, token);
 }
