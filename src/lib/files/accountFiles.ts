@@ -30,6 +30,7 @@ export class AccountFiles {
       maxSizeBytes: MAX_CACHE_SIZE_BYTES,
       download: (file) => downloadFile(fileStore, file),
       getPinnedKeys: () => this.uploads.getSourceKeys(),
+      reportError,
     });
     this.uploads = new UploadQueue({
       fileStore,

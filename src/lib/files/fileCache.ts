@@ -15,6 +15,8 @@ interface FileCacheOptions {
   download(file: FileRef): Promise<Uint8Array>;
   /** Files that an upload still needs. They are never evicted and do not count toward `maxSizeBytes`. */
   getPinnedKeys(): Promise<ReadonlySet<string>>;
+  /** Receives the failed writes of a read, so that a full disk blocks neither opening nor uploading a file. */
+  reportError(error: unknown): void;
 }
 
 /** The attachments' bytes on this device. Evicts the least recently used files above `maxSizeBytes`. */
@@ -47,7 +49,8 @@ export class FileCache {
   /** Stores the bytes of `source` under `target` too, and resolves with them. */
   async copy(source: FileRef, target: FileRef): Promise<Uint8Array> {
     const bytes = await this.getBytes(source);
-    if (getFileKey(source) !== getFileKey(target)) await this.write(target, bytes);
+    if (getFileKey(source) !== getFileKey(target))
+      await this.write(target, bytes).catch(this.options.reportError);
     return bytes;
   }
 
@@ -75,7 +78,7 @@ export class FileCache {
   /** Returns whether the file has an entry. */
   private async touch(file: FileRef): Promise<boolean> {
     const hasEntry = (await this.getEntries()).has(getFileKey(file));
-    if (hasEntry) await this.recordUse(file);
+    if (hasEntry) await this.recordUse(file).catch(this.options.reportError);
     return hasEntry;
   }
 
@@ -98,7 +101,7 @@ export class FileCache {
 
   private async downloadAndWrite(file: FileRef): Promise<Uint8Array> {
     const bytes = await this.options.download(file);
-    await this.write(file, bytes);
+    await this.write(file, bytes).catch(this.options.reportError);
     return bytes;
   }
 

@@ -21,6 +21,7 @@ beforeEach(() => {
     maxSizeBytes: 20,
     download: jest.fn(async ({ sizeBytes }) => new Uint8Array(sizeBytes)),
     getPinnedKeys: async () => pinnedKeys,
+    reportError: jest.fn(),
   };
   cache = new FileCache(options);
 });
@@ -74,4 +75,28 @@ test('a download that ends after closing stores nothing', async () => {
   cache.setClosed(true);
   await download;
   expectStoredFiles();
+});
+
+describe('on a full disk', () => {
+  const bytes = new Uint8Array(10).fill(7);
+  beforeEach(async () => {
+    await cache.write(first, bytes);
+    options.storage.write = options.table.write = () => Promise.reject(new Error('ENOSPC'));
+  });
+
+  test('a stored file can be read', async () => {
+    expect(await cache.getBytes(first)).toEqual(bytes);
+  });
+
+  test('a copy resolves with the bytes of its source', async () => {
+    expect(await cache.copy(first, second)).toEqual(bytes);
+  });
+
+  test('a download resolves with its bytes', async () => {
+    expect(await cache.getBytes(second)).toHaveLength(10);
+  });
+
+  test('storing a picked file rejects', async () => {
+    await expect(cache.write(second, bytes)).rejects.toThrow('ENOSPC');
+  });
 });
