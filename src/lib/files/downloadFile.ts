@@ -1,5 +1,6 @@
 import { getAttachmentPath } from '@/src/lib/model/records';
 import type { FileStore } from '@/src/lib/services/fileStore';
+import { systemClock, withTimeout } from '@/src/lib/sync/timing';
 
 import type { FileRef } from './fileRef';
 
@@ -19,7 +20,8 @@ export async function downloadFile(fileStore: FileStore | undefined, file: FileR
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), DOWNLOAD_TIMEOUT_MS);
   try {
-    const response = await fetch(await fileStore.getUrl(path), { signal: controller.signal });
+    const url = await withTimeout(systemClock, fileStore.getUrl(path));
+    const response = await fetch(url, { signal: controller.signal });
     if (!response.ok) throw new Error(`Unexpected HTTP status ${response.status}`);
     const bytes = new Uint8Array(await response.arrayBuffer());
     if (bytes.length !== file.sizeBytes)

@@ -4,6 +4,7 @@ import { updateRecordPatch } from '@/src/lib/model/patch';
 import { getAttachmentPath, type AttachmentStatus } from '@/src/lib/model/records';
 import type { FileStore } from '@/src/lib/services/fileStore';
 import type { MapSession } from '@/src/lib/sync/mapSessionTypes';
+import { systemClock, withTimeout } from '@/src/lib/sync/timing';
 
 import { getFileKey, type FileRef } from './fileRef';
 import { SessionPool } from './sessionPool';
@@ -195,7 +196,8 @@ export class UploadQueue {
     } catch {
       if (!signal.aborted && this.isConnected(session)) this.setStatus(job, session, 'failed');
       // If this fails too, the server's purge of the deleted record removes the bytes.
-      else if (getJobState(job, session) === 'deleted') await fileStore.remove(path).catch(() => undefined);
+      else if (getJobState(job, session) === 'deleted')
+        await withTimeout(systemClock, fileStore.remove(path)).catch(() => undefined);
     } finally {
       this.active = undefined;
       this.store.setState({ progress: null });
