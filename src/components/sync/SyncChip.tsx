@@ -34,8 +34,11 @@ export function SyncChip(): ReactElement | null {
   const { isStorageFull, overLimitMaps } = useSyncSummary();
   const pendingCount = useSessionStatus((status) => status.pendingCount);
   const isOffline = useSessionStatus((status) => status.isOffline);
+  const isComplete = useSessionStatus((status) => status.isComplete);
   const [isSyncSlow] = useDebounce(pendingCount > 0, SLOW_SYNC_DELAY_MS);
 
+  if (pendingCount === 0 && isOffline && !isComplete)
+    return <StatusChip icon="cloud-offline-outline" label="You're offline · Map partly loaded" />;
   if (pendingCount === 0)
     return isOffline ? <StatusChip icon="cloud-offline-outline" label="You're offline" /> : null;
   if (overLimitMaps.some(({ id }) => id === mapId)) {

@@ -12,6 +12,7 @@ export async function deleteTopic(editor: Editor, topicId: string): Promise<void
     editor.execute(REFUSALS.rootUndeletable);
     return;
   }
+  if (!editor.checkTopicsLoaded()) return;
   const { topicCount } = editor.document.getBranchStats(topicId);
   const countLabel = formatCount(topicCount, 'topic');
   if (topicCount > DELETE_CONFIRMATION_THRESHOLD) {

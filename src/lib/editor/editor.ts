@@ -4,6 +4,7 @@ import type { CameraState } from '@/src/lib/canvas/canvasTypes';
 import type { StoredValue } from '@/src/lib/device/storedValue';
 import type { CommandResult } from '@/src/lib/model/commandResult';
 import { setTopicCollapsed } from '@/src/lib/model/commands/editTopic';
+import { REFUSALS } from '@/src/lib/model/commands/refusals';
 import { getAdjacentSiblingId } from '@/src/lib/model/commands/stepTopic';
 import { isTopicFolded, toggleFoldOverride, unfoldAncestors } from '@/src/lib/model/folding';
 import type { MapDocument } from '@/src/lib/model/mapDocument';
@@ -62,6 +63,12 @@ export class Editor {
       this.handleHistoryChange();
     }
     return true;
+  }
+
+  /** For actions on a whole branch. Shows a refusal and returns false while some topics may not have loaded. */
+  checkTopicsLoaded(): boolean {
+    if (this.document.isPartial) this.execute(REFUSALS.mapPartial);
+    return !this.document.isPartial;
   }
 
   /** Offers to undo the last command, until another edit takes its place on the stack. */

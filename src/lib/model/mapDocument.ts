@@ -52,6 +52,8 @@ export class MapDocument {
   /** Increases with every change. */
   revision = 0;
   topicCount = 0;
+  /** True until a first load has delivered every topic. */
+  isPartial = false;
 
   private readonly records: { [E in Entity]: Map<string, RecordTypes[E]> } = {
     topics: new Map(),
@@ -68,7 +70,6 @@ export class MapDocument {
   private readonly tree = new TopicTree();
   private readonly branchStatsCache = new Map<string, BranchStats>();
   private readonly listeners = new Set<(change: DocumentChange) => void>();
-  private isPartial = false;
 
   getRecord<E extends Entity>(entity: E, id: string): RecordTypes[E] | undefined {
     return this.records[entity].get(id);
@@ -93,7 +94,7 @@ export class MapDocument {
   }
 
   isRepaired(topicId: string): boolean {
-    return this.tree.isRepaired(topicId);
+    return !this.isPartial && this.tree.isRepaired(topicId);
   }
 
   /** Ordered from the parent to the root. */

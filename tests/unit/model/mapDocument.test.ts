@@ -99,6 +99,14 @@ test('an orphan stays hidden until the first load is complete', () => {
   expect(getOutlineLines(document)).toEqual(['Root', '  N']);
 });
 
+test('a move during the first load does not reparent an ancestor whose parent has not loaded', () => {
+  const document = createTestDocument(['Root', '  A', '    B', '    C']);
+  document.setPartial(true);
+  document.applyPatches([updateRecordPatch('topics', 'A', { parentId: 'unloaded' })]);
+  document.applyPatches(moveTopic(document, 'C', { parentId: 'B' }).patches);
+  expect(document.getTopic('A').parentId).toBe('unloaded');
+});
+
 test('branch statistics follow a task change in a descendant', () => {
   const document = createTestDocument(['Root', '  A', '    B', '    C'], {
     B: { task: {} },

@@ -44,6 +44,7 @@ export class BranchClipboard {
 
   /** A cut branch stays where it is until it is pasted, so that it cannot be lost in between. */
   async copyBranch(topicId: string, mode: 'copy' | 'cut'): Promise<void> {
+    if (!this.editor.checkTopicsLoaded()) return;
     const { document, mapId, userId } = this.editor;
     const data = extractBranch(document, mapId, topicId);
     const clipboardText = data.topics
@@ -56,6 +57,7 @@ export class BranchClipboard {
   }
 
   async copyAsText(topicId: string): Promise<void> {
+    if (!this.editor.checkTopicsLoaded()) return;
     const { writeTextOutline } = await import('@/src/lib/model/outline/writeTextOutline');
     copiedBranch = null;
     await Clipboard.setStringAsync(
@@ -74,6 +76,7 @@ export class BranchClipboard {
   }
 
   duplicateBranch(topicId: string): void {
+    if (!this.editor.checkTopicsLoaded()) return;
     const { document, mapId } = this.editor;
     const placement = getPlacementAfter(document, topicId);
     if (placement) this.insertCopy(extractBranch(document, mapId, topicId), placement);

@@ -24,7 +24,8 @@ async function parseOutline(editor: Editor, text: string): Promise<BranchData | 
 /** True for a new map in which nothing has been entered. */
 function isMapBlank({ document }: Editor): boolean {
   const root = document.getTopic(ROOT_TOPIC_ID);
-  if (!root || document.topicCount > 1 || root.note !== '' || root.links.length > 0) return false;
+  if (!root || document.isPartial || document.topicCount > 1) return false;
+  if (root.note !== '' || root.links.length > 0) return false;
   return ['', DEFAULT_MAP_TITLE].includes(root.text) && !document.getTask(ROOT_TOPIC_ID);
 }
 

@@ -5,6 +5,7 @@ import { formatCount } from '../text';
 
 export const REFUSALS = {
   topicMissing: refuseCommand('That topic has been deleted.'),
+  mapPartial: refuseCommand("This map hasn't finished loading. Try again once it has."),
   textTooLong: refuseCommand(`A topic holds up to ${formatCount(LIMITS.topicTextLength, 'character')}.`),
   noteTooLong: refuseCommand(`A note holds up to ${formatCount(LIMITS.noteLength, 'character')}.`),
   tooManyTopics: refuseCommand(`A map holds up to ${formatCount(LIMITS.topicsPerMap, 'topic')}.`),

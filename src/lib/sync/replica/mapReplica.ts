@@ -78,7 +78,7 @@ export class MapReplica {
       onRole: (role) => this.setRole(role),
       onMap: (map) => this.mergeMap(map),
       onRecords: (entity, records) => this.mergeRecords(entity, records),
-      onFullLoad: (entity, recordIds) => this.removePurgedRecords(entity, recordIds),
+      onFullLoad: (entity, recordIds) => this.handleFullLoad(entity, recordIds),
       onCaughtUp: () => this.handleCaughtUp(earlierOps),
       onExpired: () => this.resubscribe(),
       onError: (error) => this.handleError(error),
@@ -181,6 +181,11 @@ export class MapReplica {
       return createUnseenTextPatches(shownTopic, serverTopic, ops, this.context.generateId);
     });
     if (patches.length > 0) this.submitPatches(patches);
+  }
+
+  private handleFullLoad(entity: Entity, recordIds: ReadonlySet<string>): void {
+    this.removePurgedRecords(entity, recordIds);
+    if (entity === 'topics') this.view.document.setPartial(false);
   }
 
   private removePurgedRecords(entity: Entity, existingIds: ReadonlySet<string>): void {
