@@ -95,6 +95,8 @@ export async function finishPasskeyRegistration(
   await context.db.runTransaction(async (transaction) => {
     // The authenticator chooses credentialId, so it could name another account's passkey.
     if ((await transaction.get(passkeyRef)).exists) throw createRefusal('passkey-rejected');
+    const passkeys = await transaction.get(queryPasskeys(context.db, userId));
+    if (passkeys.size >= MAX_PASSKEY_COUNT) throw createRefusal('passkey-limit');
     transaction.create(passkeyRef, {
       userId,
       credentialId,

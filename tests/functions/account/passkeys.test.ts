@@ -122,6 +122,16 @@ describe('adding', () => {
     for (let count = 1; count < MAX_PASSKEY_COUNT; count += 1) await registerPasskey(server, account);
     await expectRefusal(registerPasskey(server, account), 'passkey-limit');
   });
+
+  test('stops at a limit that is reached after the registration started', async () => {
+    const { challenge } = await callFunction('startPasskeyRegistration', account);
+    const attestation = createSoftwareAuthenticator().createAttestation(challenge);
+    for (let count = 1; count < MAX_PASSKEY_COUNT; count += 1) await registerPasskey(server, account);
+    await expectRefusal(
+      callFunction('finishPasskeyRegistration', account, { challenge, attestation, platform: 'web' }),
+      'passkey-limit',
+    );
+  });
 });
 
 describe('managing', () => {
