@@ -10,7 +10,7 @@ import type { Caller } from '../shared/callable';
 import type { ServerContext } from '../shared/context';
 import { getMapRef, requireMapRole } from '../shared/maps';
 import { consumeRateLimit, type RateLimit } from '../shared/rateLimit';
-import { findUserByEmail } from '../shared/users';
+import { findUserByEmail, isDeletionDue } from '../shared/users';
 import { activateMembership } from './claimInvitations';
 import { sendInvitationMail } from './invitationMail';
 import { getInvitationRef, getInvitationsRef, type StoredInvitation } from './invitationStore';
@@ -32,7 +32,7 @@ type StoreResult =
 
 /** An account has already proved its address, so it becomes a member at once. */
 function storeInvitation(
-  { db }: ServerContext,
+  { db, clock }: ServerContext,
   caller: Caller,
   invitation: StoredInvitation,
 ): Promise<StoreResult> {
@@ -53,7 +53,8 @@ function storeInvitation(
         `mapId=${mapId} has ${LIMITS.membersPerMap} members and invitations`,
       );
     }
-    if (account) {
+    // A membership that is created while its account is being purged would never be removed.
+    if (account && !isDeletionDue(account.user, clock.now())) {
       const identity = { userId: account.userId, email: inviteEmail, displayName: account.user.displayName };
       activateMembership(db, transaction, invitation, identity);
     } else {

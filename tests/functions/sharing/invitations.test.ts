@@ -50,6 +50,13 @@ describe('inviting', () => {
     });
   });
 
+  test('an account past its deletion date does not become a member', async () => {
+    const account = await seedAccount(server, { email });
+    await server.db.doc(`users/${account.userId}`).update({ deleteAt: new Date(server.clock.now()) });
+    await inviteAddress(email);
+    expect(await map.readMember(account)).toBeUndefined();
+  });
+
   test('a second invitation changes the role and sends no second mail', async () => {
     await inviteAddress(email, 'editor');
     expect(await inviteAddress(email, 'viewer')).toEqual({ outcome: 'already-invited' });
