@@ -42,7 +42,8 @@ export async function endMembership({ db }: ServerContext, mapId: string, userId
       new FieldPath('roles', userId),
       FieldValue.delete(),
     );
-    transaction.update(memberRef, { status: 'removed' });
+    // The document stays readable by every member, including those who join later.
+    transaction.update(memberRef, { status: 'removed', displayName: '', inviteEmail: '' });
     transaction.delete(mapRef.collection('presence').doc(userId));
     return map.ownerId;
   });

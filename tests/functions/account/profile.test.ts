@@ -122,6 +122,6 @@ describe('a profile change', () => {
     const { mapId } = await seedMap(db, { owner: await seedAccount(server), editors: [account], content });
     await callFunction('removeMember', account, { mapId, userId: account.userId });
     await updateUser({ email: newEmail });
-    expect((await getMemberRef(db, mapId, account.userId).get()).get('inviteEmail')).toBe(account.email);
+    expect((await getMemberRef(db, mapId, account.userId).get()).get('inviteEmail')).toBe('');
   });
 });

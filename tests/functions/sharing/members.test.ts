@@ -46,6 +46,11 @@ test.each([
   expect(await map.readCollection('presence')).toEqual([]);
 });
 
+test("an ended membership keeps neither the member's name nor their address", async () => {
+  await map.callAsOwner('removeMember', { userId: map.editor.userId });
+  expect(await map.readMember(map.editor)).toMatchObject({ displayName: '', inviteEmail: '' });
+});
+
 test('a membership that ends while the map is in the Trash is not restored with it', async () => {
   await map.callAsOwner('deleteMap');
   await endMembership(server.context, map.mapId, map.editor.userId);
