@@ -258,6 +258,7 @@ service cloud.firestore {
           return hasRequiredFields(fields)
             && isValidRecord(data, changed, fields)
             && isUser(data.uploaderId)
+            && isId(attachmentId)
             && data.storagePath == 'maps/' + mapId + '/attachments/' + attachmentId
             && isId(data.topicId)
             && isText(data.fileName, 255)

@@ -125,6 +125,11 @@ export const DENIED_COMMITS = [
     'create a 21st attachment without listing it',
     { 'attachments/added': buildAttachment('added', { topicId: 'full' }) },
   ],
+  [
+    'editor',
+    'create a deleted attachment whose id holds encoded path separators',
+    { 'attachments/..%2Fother': buildAttachment('..%2Fother', { deleted: true }) },
+  ],
   ['editor', 'restore an unlisted attachment as the 21st', { 'attachments/unlisted': { deleted: false } }],
   ['editor', 'unlist a live attachment', { 'topics/full': { attachmentIds: arrayRemove('file0') } }],
   ['editor', 'empty a list that holds a live attachment', { 'topics/full': { attachmentIds: [] } }],
