@@ -9,7 +9,8 @@ import { createFunctions } from './createFunctions';
 import { createSmtpMailer } from './shared/mailer';
 import { readSettings, SECRET_NAMES } from './shared/settings';
 
-setGlobalOptions({ region: FUNCTIONS_REGION, secrets: SECRET_NAMES });
+// Cloud Run refuses to deploy a function whose maxInstances, 100 by default, exceeds the project's CPU quota.
+setGlobalOptions({ region: FUNCTIONS_REGION, secrets: SECRET_NAMES, maxInstances: 10 });
 
 const app = initializeApp();
 const settings = readSettings(process.env);

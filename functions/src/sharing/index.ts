@@ -30,7 +30,9 @@ export function createSharingFunctions(context: ServerContext): FunctionsByName 
     publishMap: createCallable(context, publishMapEndpoint, publishMap),
     unpublishMap: createCallable(context, unpublishMapEndpoint, unpublishMap),
     getPublicMap: createPublicCallable(getPublicMapEndpoint, (input) => getPublicMap(context, input), {
+      // A full page takes about 20 MiB while it is built, so the default concurrency of 80 would not fit.
       memory: '1GiB',
+      concurrency: 20,
     }),
   };
 }
