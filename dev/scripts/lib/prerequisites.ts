@@ -6,7 +6,8 @@ import path from 'node:path';
 import { LOOPBACK_HOST, PORTS } from '../../addresses';
 import { ScriptError } from './processes';
 
-const CHROMIUM_EXECUTABLES = ['chromium', 'chromium-browser', 'google-chrome'];
+/** The headless shell comes first: it has no browser UI to start, so tests take about half as long. */
+const CHROMIUM_EXECUTABLES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function findExecutable(name: string): string | undefined {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
