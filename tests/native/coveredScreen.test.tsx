@@ -1,17 +1,15 @@
 import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { BackHandler } from 'react-native';
 
 import { launchOfflineApp } from './support/launchOfflineApp';
+import { pressButtons } from './support/pressButtons';
 
 /** Opens the Style sheet of a new map, then pushes another screen, as a toast's action or a link does. */
 async function coverOpenSheet() {
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   await launchOfflineApp('/');
-  for (const name of ['New map', 'Done', 'Style']) {
-    const button = await screen.findByRole('button', { name });
-    await act(async () => fireEvent.press(button));
-  }
+  await pressButtons('New map', 'Done', 'Style');
   const [, sheetBackListener] = addEventListener.mock.lastCall;
   await act(async () => router.navigate('/recovered'));
   return { sheetBackListener };
