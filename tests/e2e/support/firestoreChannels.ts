@@ -16,7 +16,8 @@ export function trackFirestoreChannels(context: BrowserContext): () => Promise<v
     for (const url of urlsBySessionId.values()) {
       url.searchParams.set('TYPE', 'terminate');
       url.searchParams.set('RID', '0');
-      await fetch(url);
+      // The emulator can close the socket without a response, which must not fail the finished test.
+      await fetch(url).catch(() => undefined);
     }
   };
 }
