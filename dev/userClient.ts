@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { deleteApp, initializeApp } from 'firebase/app';
 import { getAuth, signInWithCustomToken } from 'firebase/auth';
-import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 
 import type { FirebaseClient } from '@/src/lib/firebase/client';
+import { createFirestore } from '@/src/lib/firebase/createFirestore';
 
 import { FIREBASE_OPTIONS } from './addresses';
 import type { AdminClient } from './adminClient';
@@ -18,7 +18,7 @@ export interface UserClient extends FirebaseClient {
 /** The client SDK in Node, connected to the emulators and signed in as `userId`. */
 export async function connectUser(admin: AdminClient, userId: string): Promise<UserClient> {
   const app = initializeApp(FIREBASE_OPTIONS, randomUUID());
-  const client = { auth: getAuth(app), db: getFirestore(app), functions: getFunctions(app) };
+  const client = { auth: getAuth(app), db: createFirestore(app), functions: getFunctions(app) };
   connectEmulators(client);
   await signInWithCustomToken(client.auth, await admin.auth.createCustomToken(userId));
   return { ...client, close: () => deleteApp(app) };

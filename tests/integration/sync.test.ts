@@ -65,6 +65,20 @@ test('a first load pages through records that share one timestamp', async () => 
   expect(session.document.topicCount).toBe(700);
 });
 
+test('a connection reset is not reported as an outage', async () => {
+  const server = await backend.connectUser(await backend.createUser('Sam Reyes'));
+  const readFirstConnectionState = () =>
+    new Promise((resolve) => {
+      const unsubscribe = server.watchConnection((isConnected) => {
+        unsubscribe();
+        resolve(isConnected);
+      });
+    });
+  await readFirstConnectionState();
+  await server.resetConnection();
+  expect(await readFirstConnectionState()).toBe(true);
+});
+
 test("making a deleted task again keeps another client's fields", async () => {
   const { userId, mapId, session } = await loadSeededMap();
   const taskRef = admin.db.doc(`maps/${mapId}/tasks/root`);

@@ -1,11 +1,12 @@
 import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Auth } from 'firebase/auth';
-import { getFirestore, type Firestore } from 'firebase/firestore';
+import type { Firestore } from 'firebase/firestore';
 import { getFunctions, type Functions } from 'firebase/functions';
 
 import { FUNCTIONS_REGION } from '@/src/lib/model/api/endpoint';
 
 import { authPersistence } from './authPersistence';
+import { createFirestore } from './createFirestore';
 
 export interface FirebaseClient {
   auth: Auth;
@@ -19,7 +20,7 @@ export function initializeFirebase(options: FirebaseOptions): void {
   const app = initializeApp(options);
   client = {
     auth: initializeAuth(app, { persistence: authPersistence }),
-    db: getFirestore(app),
+    db: createFirestore(app),
     functions: getFunctions(app, FUNCTIONS_REGION),
   };
 }
