@@ -1,16 +1,21 @@
 import { LIMITS } from '@/constants/limits';
+import type { CommandResult } from '@/src/lib/model/commandResult';
 import { deleteBranch, setTextField } from '@/src/lib/model/commands/editTopic';
 import { addTopic } from '@/src/lib/model/commands/insertBranch';
+import { moveTopic } from '@/src/lib/model/commands/moveTopic';
 import { indentTopic, outdentTopic } from '@/src/lib/model/commands/stepTopic';
 import { getPlacementAfter, type Placement } from '@/src/lib/model/commands/placement';
 import { REFUSALS } from '@/src/lib/model/commands/refusals';
 import { createId } from '@/src/lib/model/ids';
+import type { MapDocument } from '@/src/lib/model/mapDocument';
 import { ROOT_TOPIC_ID } from '@/src/lib/model/records';
 import { limitTextChange } from '@/src/lib/model/textChange';
 
 import type { Editor } from './editor';
 
 const SAVE_DELAY_MS = 500;
+/** A main branch added after the last one takes the lighter side, so that a typed run fills both sides. */
+const LIGHTER_SIDE_PLACEMENT: Placement = { parentId: ROOT_TOPIC_ID };
 
 export type NextTopicRelation = 'child' | 'sibling' | 'outdent';
 
@@ -21,6 +26,16 @@ interface ActiveEntry {
   baseText: string;
   /** Adding a topic and typing its text form one undo step. */
   undoGroupKey: string;
+}
+
+function isLastMainBranch(document: MapDocument, topicId: string | null): boolean {
+  return document.getChildIds(ROOT_TOPIC_ID).at(-1) === topicId;
+}
+
+function outdentNewTopic(document: MapDocument, topicId: string): CommandResult {
+  return isLastMainBranch(document, document.getParentId(topicId))
+    ? moveTopic(document, topicId, LIGHTER_SIDE_PLACEMENT)
+    : outdentTopic(document, topicId);
 }
 
 /** Typing into topics, one after another, in a single text field. */
@@ -62,7 +77,7 @@ export class TextEntry {
     if (!this.isBlankNewTopic()) {
       this.addRelative(topicId, relation);
     } else if (relation !== 'sibling') {
-      const command = relation === 'child' ? indentTopic : outdentTopic;
+      const command = relation === 'child' ? indentTopic : outdentNewTopic;
       this.editor.execute(command(this.editor.document, topicId), undoGroupKey);
       this.editor.revealTopic(topicId);
     }
@@ -108,10 +123,8 @@ export class TextEntry {
     if (relation === 'child' || topicId === topTopicId) return { parentId: topicId };
     const parentId = document.getParentId(topicId) ?? topTopicId;
     const precedingId = relation === 'outdent' && parentId !== topTopicId ? parentId : topicId;
-    const placement = getPlacementAfter(document, precedingId) ?? { parentId: topTopicId };
-    // A main branch added after the last one takes the lighter side, so that a typed run fills both sides.
-    const isLastMainBranch = document.getChildIds(ROOT_TOPIC_ID).at(-1) === precedingId;
-    return isLastMainBranch ? { parentId: ROOT_TOPIC_ID } : placement;
+    if (isLastMainBranch(document, precedingId)) return LIGHTER_SIDE_PLACEMENT;
+    return getPlacementAfter(document, precedingId) ?? { parentId: topTopicId };
   }
 
   private openEntry(topicId: string, isNew: boolean, undoGroupKey: string): void {

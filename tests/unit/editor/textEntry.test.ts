@@ -39,6 +39,13 @@ test('Child on a blank new topic moves it under the topic above', () => {
   expect(getOutlineLines(document)).toEqual(['Root', '  A', '    B']);
 });
 
+test('a blank new topic outdented past the last main branch takes the lighter side', () => {
+  const { editor, document, textEntry } = createEditor();
+  textEntry.addRelative('A', 'child');
+  textEntry.continueEntry('outdent');
+  expect(document.getBranchSide(editor.state.draft.topicId)).toBe('left');
+});
+
 test('Return on a blank new topic leaves no topic and no undo step', () => {
   const { editor, document, textEntry } = createEditor();
   textEntry.addRelative('A', 'sibling');
