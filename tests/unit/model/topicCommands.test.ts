@@ -74,6 +74,11 @@ test('a new main branch takes the side with fewer topics', () => {
   expect(document.getBranchSide('N')).toBe('left');
 });
 
+test('an inserted outline whose last branch is the largest fills both sides', () => {
+  const document = createTestDocument(['Root', '  A', '  B', '    B1', '    B2']);
+  expect(['A', 'B'].map((topicId) => document.getBranchSide(topicId))).toEqual(['right', 'left']);
+});
+
 test('a main branch keeps its side when it is reordered', () => {
   const document = createTestDocument(OUTLINE, { A: { side: 'right' }, B: { side: 'left' } });
   document.applyPatches(shiftTopic(document, 'A', 'down').patches);

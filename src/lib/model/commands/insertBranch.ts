@@ -27,13 +27,23 @@ export function findLimitRefusal(topic: BranchTopic, baseDepth: number): Command
   return (topic.note?.length ?? 0) > LIMITS.noteLength ? REFUSALS.noteTooLong : undefined;
 }
 
+/** The size of the top-level branch that starts at `startIndex`. */
+function countBranchTopics(topics: BranchTopic[], startIndex: number): number {
+  let endIndex = startIndex + 1;
+  while (endIndex < topics.length && topics[endIndex]?.depth !== 0) endIndex += 1;
+  return endIndex - startIndex;
+}
+
 /** Sides for the top-level topics, by index: a leading run goes right and the rest left, to balance the map. */
 function balanceSides(document: MapDocument, topics: BranchTopic[]): (topicIndex: number) => BranchSide {
   const weights = getSideWeights(document);
   const isSingleBranch = topics.filter((topic) => topic.depth === 0).length === 1;
   if (isSingleBranch) return () => getLighterSide(weights);
   const rightQuota = (weights.left + topics.length - weights.right) / 2;
-  return (topicIndex) => (topicIndex < rightQuota ? 'right' : 'left');
+  return (topicIndex) => {
+    const midpoint = topicIndex + countBranchTopics(topics, topicIndex) / 2;
+    return midpoint <= rightQuota ? 'right' : 'left';
+  };
 }
 
 /** Creates the tasks and connections of `data` for topics that already have the ids `topicIds`. */
