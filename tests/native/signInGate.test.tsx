@@ -141,6 +141,11 @@ describe('the gate', () => {
     expect(screen).toHavePathnameWithParams('/map/abc?topic=idea');
   });
 
+  test('tells a signed-out guest which address opens their invitation', async () => {
+    await launchApp('/invite/abc', null);
+    expect(await screen.findByText(/the address that received the invitation/)).toBeOnTheScreen();
+  });
+
   test('leaves no screen to go back to after sign-out', async () => {
     await launchApp('/', 'sam');
     act(() => router.push('/settings/profile'));

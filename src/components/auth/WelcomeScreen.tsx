@@ -3,6 +3,7 @@ import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/constants/tokens';
+import { useSignInProgress } from '@/src/lib/account/signInProgress';
 
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -16,10 +17,22 @@ import { WelcomeIllustration } from './WelcomeIllustration';
 
 /** On a shorter window the illustration would push the buttons out of view. */
 const MIN_ILLUSTRATED_HEIGHT = 660;
+const INVITATION_PATHNAME = '/invite/[id]';
 const LEGAL_LINKS = [
   { label: 'Terms', href: '/legal/terms' },
   { label: 'Privacy', href: '/legal/privacy' },
 ];
+
+function WelcomeMessage(): ReactElement {
+  const isInvited = useSignInProgress(({ linkTarget }) => linkTarget?.pathname === INVITATION_PATHNAME);
+  return isInvited ? (
+    <AppText>You have been invited to a map. Continue with the address that received the invitation.</AppText>
+  ) : (
+    <AppText tone="secondary">
+      Map a plan with your team, wherever you are. It keeps working when the signal drops.
+    </AppText>
+  );
+}
 
 function LegalLinks(): ReactElement {
   return (
@@ -55,9 +68,7 @@ export function WelcomeScreen(): ReactElement {
       </View>
       <View style={styles.introduction}>
         <Headline text={'Grow ideas\ntogether.'} accentSuffix="together." />
-        <AppText tone="secondary">
-          Map a plan with your team, wherever you are. It keeps working when the signal drops.
-        </AppText>
+        <WelcomeMessage />
         {height >= MIN_ILLUSTRATED_HEIGHT && <WelcomeIllustration />}
       </View>
       <View style={styles.actions}>
