@@ -39,6 +39,8 @@ export function SyncChip(): ReactElement | null {
 
   if (pendingCount === 0 && isOffline && !isComplete)
     return <StatusChip icon="cloud-offline-outline" label="You're offline · Map partly loaded" />;
+  if (pendingCount === 0 && !isComplete)
+    return <StatusChip icon="cloud-download-outline" tone="secondary" label="Loading topics" />;
   if (pendingCount === 0)
     return isOffline ? <StatusChip icon="cloud-offline-outline" label="You're offline" /> : null;
   if (overLimitMaps.some(({ id }) => id === mapId)) {
