@@ -212,6 +212,7 @@ export class MemoryBackend {
     this.recordReadCount += deliveredEntries.length;
     return {
       records: deliveredEntries.map(({ record }) => record),
+      commitTimes: new Set(deliveredEntries.map((entry) => entry.updatedAt)),
       end: { updatedAt, id },
       isFull: entries.length >= query.limit,
     };

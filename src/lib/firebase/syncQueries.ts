@@ -42,6 +42,10 @@ function buildQuery(db: Firestore, { mapId, entity, after, limit: maxCount }: Re
   );
 }
 
+function getCommitTime(document: QueryDocumentSnapshot): number {
+  return document.get('updatedAt').toMillis();
+}
+
 function buildPage(
   recordQuery: RecordQuery,
   snapshot: QuerySnapshot,
@@ -50,9 +54,8 @@ function buildPage(
   const lastDocument = snapshot.docs.at(-1);
   return {
     records: documents.map((document) => parseRecord(recordQuery.entity, document.id, document.data())),
-    end: lastDocument
-      ? { updatedAt: lastDocument.get('updatedAt').toMillis(), id: lastDocument.id }
-      : recordQuery.after,
+    commitTimes: new Set(documents.map(getCommitTime)),
+    end: lastDocument ? { updatedAt: getCommitTime(lastDocument), id: lastDocument.id } : recordQuery.after,
     isFull: snapshot.size >= recordQuery.limit,
   };
 }

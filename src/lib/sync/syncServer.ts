@@ -42,6 +42,8 @@ export interface RecordQuery {
 export interface RecordPage {
   /** After a listener's first page, only the records that changed. */
   records: MapRecord[];
+  /** The distinct `updatedAt` values of `records`. */
+  commitTimes: ReadonlySet<number>;
   /** The position of the query's last result, or `after` when it has none. */
   end: RecordPosition;
   /** The query has `limit` results, so more may follow `end`. */

@@ -84,11 +84,34 @@ describe('listeners', () => {
     const owner = await sync.launchClient('owner');
     const editor = await sync.launchClient('editor');
     owner.execute(styleTopic(owner.document, 'root', { icon: 'star' }, 'branch'));
-    await sync.runUntilIdle();
+    // Past the last scan for missed commits, so that only the renewal can deliver it.
+    await sync.backend.clock.advance(45_000);
     sync.backend.getStampAgeMs = () => 60_000;
     typeText(owner, 'T1', 'Slow');
     await sync.backend.clock.advance(150_000);
     expect(editor.document.getTopic('T1').text).toBe('Slow');
+  });
+
+  test('deliver a slow commit within seconds when it lands just after an overflow', async () => {
+    const sync = await createIdleMapFixture(300);
+    const owner = await sync.launchClient('owner');
+    const editor = await sync.launchClient('editor');
+    owner.execute(styleTopic(owner.document, 'root', { icon: 'star' }, 'branch'));
+    await sync.backend.clock.advance(1_000);
+    sync.backend.getStampAgeMs = () => 2_500;
+    typeText(owner, 'T1', 'Slow');
+    await sync.backend.clock.advance(3_000);
+    expect(editor.document.getTopic('T1').text).toBe('Slow');
+  });
+
+  test('that overflowed look for slow commits without reading the change again', async () => {
+    const sync = await createIdleMapFixture(2_000);
+    const owner = await sync.launchClient('owner');
+    owner.execute(styleTopic(owner.document, 'root', { icon: 'star' }, 'branch'));
+    await sync.backend.clock.advance(1_000);
+    sync.backend.recordReadCount = 0;
+    await sync.backend.clock.advance(60_000);
+    expect(sync.backend.recordReadCount).toBeLessThan(400);
   });
 
   test('that fail show the map as offline, and resubscribe by themselves', async () => {

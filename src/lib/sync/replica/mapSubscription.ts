@@ -137,6 +137,7 @@ export class MapSubscription {
         watermarks[entity] = watermark;
         this.handleFeedInSync();
       },
+      onMissedCommit: this.listener.onExpired,
       onError: this.handleError,
     });
   }
