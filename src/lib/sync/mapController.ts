@@ -38,6 +38,7 @@ export class MapController {
   private sessionCount = 0;
   private refusalCount = 0;
   private openedAt: number | undefined;
+  private isReloadPending = false;
   private isStopped = false;
 
   constructor(
@@ -54,7 +55,7 @@ export class MapController {
     this.sender = new QueueSender(context, this.queue, {
       onAcknowledged: (ops) => this.handleAcknowledged(ops),
       onRefused: (ops) => this.handleRefused(ops),
-      onChange: this.handleChange,
+      onChange: () => this.handleSenderChange(),
     });
     this.status = computeSessionStatus(context.userId, this.queue, null, host.isOffline());
   }
@@ -224,7 +225,16 @@ export class MapController {
   private handleRefused(ops: PendingOp[]): void {
     this.refusalCount += 1;
     this.refreshView(ops);
-    this.replica?.reload();
+    this.isReloadPending = true;
+    this.handleChange();
+  }
+
+  /** A reload reads the whole map, so all the refusals of one replay share one. */
+  private handleSenderChange(): void {
+    if (this.isReloadPending && this.queue.waitingOps.size === 0) {
+      this.isReloadPending = false;
+      this.replica?.reload();
+    }
     this.handleChange();
   }
 }

@@ -157,6 +157,14 @@ describe('one refused op', () => {
   });
 });
 
+test('a replay does not reload the map for each refused op', async () => {
+  const refusedOpCount = 50;
+  editor.session.submit(Array(refusedOpCount).fill(INVALID_PATCH));
+  sync.backend.recordReadCount = 0;
+  await sync.setOnline(editor, true);
+  expect(sync.backend.recordReadCount).toBeLessThan(refusedOpCount);
+});
+
 describe('edits of a member who was removed meanwhile', () => {
   beforeEach(async () => {
     addChild(editor, 'Catering');
