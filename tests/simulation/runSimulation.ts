@@ -20,19 +20,22 @@ import { NO_FAULTS } from './simulatedNetwork';
 const INITIAL_CONTENT = createBranchData(['Plan', '  A', '    A1', '    A2', '  B', '    B1', '  C']);
 export const FAULTS = { maxLatencyMs: 300, lostReplyRate: 0.12, stallRate: 0.01, listenerErrorRate: 0.005 };
 
+/** A run fails when this multiple of its step count does not reach `minCommitsPerStep`. */
+const MAX_STEP_MULTIPLIER = 20;
+
 const MEMORY_SETTINGS = {
   faults: FAULTS,
+  minCommitsPerStep: 0,
   stepDelaysMs: [0, 1, 3, 20, 100, 300, 1_000, 1_000, 3_000, 15_000],
   pollIntervalMs: 60_000,
   convergenceTimeoutMs: 600_000,
 };
 
-/** Appends the ops of each commit that wrote something to `appliedOps`, whether or not its reply arrives. */
-function recordCommits(server, appliedOps) {
+/** Appends the ops of each commit that wrote something to `commits`, whether or not its reply arrives. */
+function recordCommits(server, commits) {
   const commit = async (request) => {
     const plan = await server.commit(request);
-    if (plan.writes.length > 0)
-      plan.appliedOps.forEach((op) => appliedOps.push({ ...op, mapId: request.mapId }));
+    if (plan.writes.length > 0) commits.push(plan.appliedOps.map((op) => ({ ...op, mapId: request.mapId })));
     return plan;
   };
   return { ...server, commit };
@@ -47,10 +50,10 @@ async function createSimulation(backend, random, faults) {
     mapId,
     roles: new Map([[ownerId, 'owner']]),
     clients: [],
-    appliedOps: [],
+    commits: [],
   };
   const addClient = async ({ userId, device = undefined }) => {
-    const server = recordCommits(await backend.connectUser(userId), simulation.appliedOps);
+    const server = recordCommits(await backend.connectUser(userId), simulation.commits);
     simulation.clients.push(
       new SimulatedClient({ userId, device, server, baseClock: backend.clock, random, faults }),
     );
@@ -119,7 +122,8 @@ function listRecoveredChanges(clients) {
   return [...rows.flatMap(({ ops }) => ops.map(({ change }) => change)), ...overLimitPatches];
 }
 
-function assertNothingLost({ clients, appliedOps }, serverDocument) {
+function assertNothingLost({ clients, commits }, serverDocument) {
+  const appliedOps = commits.flat();
   const submissions = clients.flatMap((client) => client.submissions);
   const recoveredChanges = listRecoveredChanges(clients);
   assert.deepEqual(
@@ -136,9 +140,20 @@ function assertNothingLost({ clients, appliedOps }, serverDocument) {
   assertDeletedTopicsStayDeleted(appliedOps, serverDocument);
   return {
     appliedOpCount: appliedOps.length,
+    commitCount: commits.length,
     recoveredOpCount: recoveredChanges.length,
     displacedTextCount: [...serverDocument.getRecords('recovered')].length,
   };
+}
+
+/** Continues past `stepCount` until enough was committed, because a client that is still loading cannot edit. */
+async function runSteps(simulation, { stepDelaysMs, minCommitsPerStep }, stepCount: number) {
+  const { backend, random, commits } = simulation;
+  for (let step = 0; step < stepCount || commits.length < stepCount * minCommitsPerStep; step += 1) {
+    assert(step < stepCount * MAX_STEP_MULTIPLIER, `Only ${commits.length} commits after ${step} steps`);
+    await runRandomAction(simulation);
+    await backend.clock.advance(random.pickItem(stepDelaysMs));
+  }
 }
 
 /** Rejects on any loss or divergence, and otherwise resolves with counts of what happened. */
@@ -146,10 +161,7 @@ export async function runSimulation(backend, settings, seed: number, stepCount: 
   const random = new Random(seed);
   const simulation = await createSimulation(backend, random, settings.faults);
   try {
-    for (let step = 0; step < stepCount; step += 1) {
-      await runRandomAction(simulation);
-      await backend.clock.advance(random.pickItem(settings.stepDelaysMs));
-    }
+    await runSteps(simulation, settings, stepCount);
     endFaults(simulation);
     return assertNothingLost(simulation, await waitUntilConverged(simulation, settings));
   } finally {

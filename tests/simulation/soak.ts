@@ -48,23 +48,29 @@ async function connectEmulatorSimulation() {
   return (seed, stepCount) => runEmulatorSimulation(admin, seed, stepCount);
 }
 
+function formatCounts({ appliedOpCount, commitCount, recoveredOpCount, displacedTextCount }) {
+  return (
+    `${appliedOpCount} ops applied once in ${commitCount} commits, ` +
+    `${recoveredOpCount} under Recovered, ${displacedTextCount} displaced texts kept.`
+  );
+}
+
 async function runSoak() {
   const { seed: firstSeed, runs, steps, emulators, without } = parseOptions();
   if (without) MUTATIONS[without]();
   const runSeed = emulators ? await connectEmulatorSimulation() : runMemorySimulation;
-  const totals = { appliedOpCount: 0, recoveredOpCount: 0, displacedTextCount: 0 };
+  const totals = { appliedOpCount: 0, commitCount: 0, recoveredOpCount: 0, displacedTextCount: 0 };
   for (let seed = firstSeed; seed < firstSeed + runs; seed += 1) {
     try {
-      Object.entries(await runSeed(seed, steps)).forEach(([name, count]) => (totals[name] += count));
+      const counts = await runSeed(seed, steps);
+      if (emulators) console.log(`Seed ${seed} passed: ${formatCounts(counts)}`);
+      Object.entries(counts).forEach(([name, count]) => (totals[name] += count));
     } catch (error) {
       console.error(`Seed ${seed} failed: ${error.stack}`);
       process.exit(1);
     }
   }
-  console.log(
-    `${runs} runs of ${steps} steps from seed ${firstSeed} passed: ${totals.appliedOpCount} ops applied once, ` +
-      `${totals.recoveredOpCount} under Recovered, ${totals.displacedTextCount} displaced texts kept.`,
-  );
+  console.log(`${runs} runs of ${steps} steps from seed ${firstSeed} passed: ${formatCounts(totals)}`);
   process.exit(0);
 }
 
