@@ -19,7 +19,7 @@ interface ToolbarAction {
   label: string;
   icon: IconName;
   disabledFor: SelectionKind[];
-  run: (editor: Editor, topicId: string) => void;
+  runAction: (editor: Editor, topicId: string) => void;
 }
 
 const ACTIONS: ToolbarAction[] = [
@@ -27,25 +27,25 @@ const ACTIONS: ToolbarAction[] = [
     label: 'Child',
     icon: 'git-branch-outline',
     disabledFor: [],
-    run: (editor, topicId) => editor.textEntry.addRelative(topicId, 'child'),
+    runAction: (editor, topicId) => editor.textEntry.addRelative(topicId, 'child'),
   },
   {
     label: 'Sibling',
     icon: 'add-circle-outline',
     disabledFor: ['none', 'root'],
-    run: (editor, topicId) => editor.textEntry.addRelative(topicId, 'sibling'),
+    runAction: (editor, topicId) => editor.textEntry.addRelative(topicId, 'sibling'),
   },
   {
     label: 'Edit',
     icon: 'create-outline',
     disabledFor: ['none'],
-    run: (editor, topicId) => editor.textEntry.editTopic(topicId),
+    runAction: (editor, topicId) => editor.textEntry.editTopic(topicId),
   },
   {
     label: 'Style',
     icon: 'color-palette-outline',
     disabledFor: ['none'],
-    run: (editor, topicId) => {
+    runAction: (editor, topicId) => {
       editor.openSheet({ kind: 'style', topicId });
       editor.goToTopic(topicId);
     },
@@ -54,14 +54,14 @@ const ACTIONS: ToolbarAction[] = [
     label: 'Attach',
     icon: 'attach-outline',
     disabledFor: ['none'],
-    run: (editor, topicId) => editor.openSheet({ kind: 'details', topicId, tab: 'note' }),
+    runAction: (editor, topicId) => editor.openSheet({ kind: 'details', topicId, tab: 'note' }),
   },
-  { label: 'Connect', icon: 'git-compare-outline', disabledFor: [], run: startConnecting },
+  { label: 'Connect', icon: 'git-compare-outline', disabledFor: [], runAction: startConnecting },
   {
     label: 'Delete',
     icon: 'trash-outline',
     disabledFor: ['none', 'root'],
-    run: (editor, topicId) => void deleteTopic(editor, topicId),
+    runAction: (editor, topicId) => void deleteTopic(editor, topicId),
   },
 ];
 
@@ -75,14 +75,14 @@ export function EditorToolbar(): ReactElement {
   const selectionKind = useEditorState(getSelectionKind);
   return (
     <View role="toolbar" aria-label="Topic tools" style={styles.toolbar}>
-      {ACTIONS.map(({ label, icon, disabledFor, run }, index) => (
+      {ACTIONS.map(({ label, icon, disabledFor, runAction }, index) => (
         <Touchable
           key={label}
           aria-label={label}
           feedback="shrink"
           disabled={disabledFor.includes(selectionKind)}
           onPress={() =>
-            run(editor, editor.state.selectedTopicId ?? editor.state.focusTopicId ?? ROOT_TOPIC_ID)
+            runAction(editor, editor.state.selectedTopicId ?? editor.state.focusTopicId ?? ROOT_TOPIC_ID)
           }
           style={styles.action}
         >

@@ -29,13 +29,13 @@ export class FileCache {
 
   /** Downloads the file unless it is on this device. */
   async getBytes(file: FileRef): Promise<Uint8Array> {
-    const bytes = (await this.touch(file)) ? await this.options.storage.read(getFileKey(file)) : null;
-    return bytes ?? this.download(file);
+    const bytes = (await this.touchEntry(file)) ? await this.options.storage.read(getFileKey(file)) : null;
+    return bytes ?? this.downloadOnce(file);
   }
 
   /** Null when the file is not on this device. */
   async findUri(file: FileRef): Promise<string | null> {
-    return (await this.touch(file)) ? this.options.storage.getUri(getFileKey(file)) : null;
+    return (await this.touchEntry(file)) ? this.options.storage.getUri(getFileKey(file)) : null;
   }
 
   async write(file: FileRef, bytes: Uint8Array): Promise<void> {
@@ -57,7 +57,7 @@ export class FileCache {
   /** Removes the files of every map that is not in `mapIds`. */
   async retainMaps(mapIds: ReadonlySet<string>): Promise<void> {
     for (const file of await this.getEvictableFiles()) {
-      if (!mapIds.has(file.mapId)) await this.remove(file);
+      if (!mapIds.has(file.mapId)) await this.removeFile(file);
     }
   }
 
@@ -76,7 +76,7 @@ export class FileCache {
   }
 
   /** Returns whether the file has an entry. */
-  private async touch(file: FileRef): Promise<boolean> {
+  private async touchEntry(file: FileRef): Promise<boolean> {
     const hasEntry = (await this.getEntries()).has(getFileKey(file));
     if (hasEntry) await this.recordUse(file).catch(this.options.reportError);
     return hasEntry;
@@ -91,7 +91,7 @@ export class FileCache {
     if (!this.isClosed) await this.options.table.write(key, entry);
   }
 
-  private download(file: FileRef): Promise<Uint8Array> {
+  private downloadOnce(file: FileRef): Promise<Uint8Array> {
     const key = getFileKey(file);
     const download =
       this.downloads.get(key) ?? this.downloadAndWrite(file).finally(() => this.downloads.delete(key));
@@ -116,11 +116,11 @@ export class FileCache {
     for (const file of files) {
       if (totalBytes <= this.options.maxSizeBytes) return;
       totalBytes -= file.sizeBytes;
-      await this.remove(file);
+      await this.removeFile(file);
     }
   }
 
-  private async remove(file: FileRef): Promise<void> {
+  private async removeFile(file: FileRef): Promise<void> {
     const key = getFileKey(file);
     (await this.getEntries()).delete(key);
     await this.options.storage.remove(key);

@@ -11,15 +11,15 @@ export async function uploadFile(
   signal: AbortSignal,
 ): Promise<void> {
   const controller = new AbortController();
-  const abort = (): void => controller.abort();
-  let timer = setTimeout(abort, STALL_TIMEOUT_MS);
+  const abortUpload = (): void => controller.abort();
+  let timer = setTimeout(abortUpload, STALL_TIMEOUT_MS);
   const handleProgress = (sentBytes: number): void => {
     clearTimeout(timer);
-    timer = setTimeout(abort, STALL_TIMEOUT_MS);
+    timer = setTimeout(abortUpload, STALL_TIMEOUT_MS);
     onProgress(sentBytes);
   };
-  if (signal.aborted) abort();
-  signal.addEventListener('abort', abort);
+  if (signal.aborted) abortUpload();
+  signal.addEventListener('abort', abortUpload);
   try {
     await fileStore.put(path, bytes, handleProgress, controller.signal);
   } finally {

@@ -38,8 +38,8 @@ export class UploadQueue {
   private readonly jobs = new Map<string, UploadJob>();
   private readonly jobsWithServerRecord = new WeakSet<UploadJob>();
   private readonly sessions: SessionPool;
-  private loading: Promise<void> | undefined;
-  private active: { job: UploadJob; controller: AbortController } | undefined;
+  private jobsLoaded: Promise<void> | undefined;
+  private activeUpload: { job: UploadJob; controller: AbortController } | undefined;
   private isRunning = false;
   private isReconcileScheduled = false;
 
@@ -54,7 +54,7 @@ export class UploadQueue {
 
   stop(): void {
     this.isRunning = false;
-    this.active?.controller.abort();
+    this.activeUpload?.controller.abort();
     this.sessions.setOpenMaps(new Set());
   }
 
@@ -97,24 +97,24 @@ export class UploadQueue {
   }
 
   private loadJobs(): Promise<void> {
-    this.loading ??= this.options.table.readAll().then((jobs) => {
+    this.jobsLoaded ??= this.options.table.readAll().then((jobs) => {
       jobs.sort((first, second) => first.createdAt - second.createdAt);
       jobs.forEach((job) => this.jobs.set(getFileKey(job.file), job));
     });
-    return this.loading;
+    return this.jobsLoaded;
   }
 
-  /** Deferred, because reconcile submits patches and its triggers run inside another submit. */
+  /** Deferred, because reconcileJobs submits patches and its triggers run inside another submit. */
   private scheduleReconcile(): void {
     if (this.isReconcileScheduled) return;
     this.isReconcileScheduled = true;
     queueMicrotask(() => {
       this.isReconcileScheduled = false;
-      if (this.isRunning) this.reconcile();
+      if (this.isRunning) this.reconcileJobs();
     });
   }
 
-  private reconcile(): void {
+  private reconcileJobs(): void {
     this.sessions.setOpenMaps(new Set([...this.jobs.values()].map((job) => job.file.mapId)));
     const jobStates = new Map<string, JobState>();
     for (const [key, job] of this.jobs) {
@@ -123,12 +123,12 @@ export class UploadQueue {
       jobStates.set(key, state);
       const isQueued = session !== undefined && (state === 'pending' || state === 'uploading');
       const canUpload = isQueued && this.isConnected(session);
-      if (job === this.active?.job) {
-        if (!canUpload) this.active.controller.abort();
-      } else if (canUpload && !this.active) {
+      if (job === this.activeUpload?.job) {
+        if (!canUpload) this.activeUpload.controller.abort();
+      } else if (canUpload && !this.activeUpload) {
         this.runJob(job, session).catch(this.options.reportError);
-      } else if (isQueued && state === 'uploading' && !this.active) {
-        // The transfer was cut off by a lost connection or by closing the app.
+      } else if (isQueued && state === 'uploading' && !this.activeUpload) {
+        // The transfer was interrupted by a lost connection or by closing the app.
         this.setStatus(job, session, 'pending');
       }
       this.updateRetention(key, job, state);
@@ -179,7 +179,7 @@ export class UploadQueue {
     const { signal } = controller;
     const path = getAttachmentPath(job.file.mapId, job.file.attachmentId);
     const key = getFileKey(job.file);
-    this.active = { job, controller };
+    this.activeUpload = { job, controller };
     try {
       await this.waitForServerRecord(job, session, signal);
       if (signal.aborted) return;
@@ -199,7 +199,7 @@ export class UploadQueue {
       else if (getJobState(job, session) === 'deleted')
         await withTimeout(systemClock, fileStore.remove(path)).catch(() => undefined);
     } finally {
-      this.active = undefined;
+      this.activeUpload = undefined;
       this.store.setState({ progress: null });
       this.scheduleReconcile();
     }

@@ -10,7 +10,7 @@ export function subscribeWithRetry<Data>(
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let unsubscribe: () => void;
 
-  function subscribe(): void {
+  function attachListener(): void {
     unsubscribe = source({
       onData(data) {
         failureCount = 0;
@@ -18,14 +18,14 @@ export function subscribeWithRetry<Data>(
       },
       onDisconnect: () => observer.onDisconnect?.(),
       onError(error) {
-        retryTimer = setTimeout(subscribe, getBackoffDelayMs(failureCount));
+        retryTimer = setTimeout(attachListener, getBackoffDelayMs(failureCount));
         failureCount += 1;
         observer.onError?.(error);
       },
     });
   }
 
-  subscribe();
+  attachListener();
   return () => {
     clearTimeout(retryTimer);
     unsubscribe();
