@@ -1,12 +1,12 @@
 import { getFirebase } from '@/src/lib/firebase/client';
-import { start } from '@/src/start';
+import { startApp } from '@/src/start';
 
 import { APP_URL, FIREBASE_OPTIONS } from './addresses';
 import { createFakeBilling } from './billing/fakeBilling';
 import { connectEmulators } from './connectEmulators';
 import { createLocalFileStore } from './files/localFileStore';
 
-start({
+startApp({
   config: { firebase: FIREBASE_OPTIONS, webUrl: APP_URL },
   billing: createFakeBilling(),
   fileStore: createLocalFileStore(),

@@ -10,7 +10,7 @@ import { startErrorReporting } from './lib/errorReporting';
 import { initializeFirebase } from './lib/firebase/client';
 import { ServicesContext, type Services } from './lib/services/services';
 
-export function start(services: Services): void {
+export function startApp(services: Services): void {
   startErrorReporting(services.config.sentryDsn);
   installRandomValues();
   startNetworkMonitor();

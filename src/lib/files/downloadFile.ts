@@ -16,7 +16,7 @@ export class FileUnavailableError extends Error {
 
 export async function downloadFile(fileStore: FileStore | undefined, file: FileRef): Promise<Uint8Array> {
   const path = getAttachmentPath(file.mapId, file.attachmentId);
-  if (!fileStore) throw new FileUnavailableError(path, 'No FileStore was passed to start()');
+  if (!fileStore) throw new FileUnavailableError(path, 'No FileStore was passed to startApp()');
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), DOWNLOAD_TIMEOUT_MS);
   try {

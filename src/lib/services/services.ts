@@ -4,7 +4,7 @@ import type { AppConfig } from './appConfig';
 import type { Billing } from './billing';
 import type { FileStore } from './fileStore';
 
-/** What an entry point passes to `start`. Plans and Files say so when their service is absent. */
+/** What an entry point passes to `startApp`. Plans and Files say so when their service is absent. */
 export interface Services {
   config: AppConfig;
   billing?: Billing;
