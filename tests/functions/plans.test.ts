@@ -5,6 +5,7 @@ import { createFakeReceiptChecker } from '@/dev/billing/fakeReceiptChecker';
 import { createFakePurchase, getFakePurchaseCollection } from '@/dev/billing/fakeStore';
 import { seedAccount } from '@/dev/seed/seedAccount';
 
+import { expectRefusal } from './support/expectRefusal';
 import { createTestServer } from './support/testServer';
 
 const server = createTestServer();
@@ -19,7 +20,6 @@ beforeEach(async () => {
 const readUser = async () => (await db.doc(`users/${account.userId}`).get()).data();
 const readSubscription = async () => (await db.doc(`subscriptions/${account.userId}`).get()).data();
 const advanceDays = (dayCount) => clock.advance(dayCount * millisecondsInDay);
-const expectRefusal = (call, reason) => expect(call).rejects.toMatchObject({ details: { reason } });
 const recordReceipt = (receipt, caller = account) => callFunction('recordPurchase', caller, { receipt });
 
 function createReceipt({ offerId = 'pro-monthly', autoRenews = true } = {}) {

@@ -4,14 +4,9 @@ import { getCodeStateRef } from '@/functions/src/account/emailCodes';
 import { getUserRef } from '@/functions/src/shared/users';
 import { CODE_RULES } from '@/src/lib/model/api/account';
 
-import {
-  createEmail,
-  expectRefusal,
-  getWrongCode,
-  requestCode,
-  signInWithCode,
-  verifyCode,
-} from '../support/signIn';
+import { createEmail } from '../support/createEmail';
+import { expectRefusal } from '../support/expectRefusal';
+import { getWrongCode, requestCode, signInWithCode, verifyCode } from '../support/signIn';
 import { createTestServer } from '../support/testServer';
 
 jest.mock('firebase-functions/logger');

@@ -8,7 +8,9 @@ import { getUserRef } from '@/functions/src/shared/users';
 import { getAttachmentPath, RECORD_DEFAULTS } from '@/src/lib/model/records';
 import { createBranchData } from '@/tests/support/branchData';
 
-import { createEmail, expectRefusal, requestCode, signInWithCode } from '../support/signIn';
+import { createEmail } from '../support/createEmail';
+import { expectRefusal } from '../support/expectRefusal';
+import { requestCode, signInWithCode } from '../support/signIn';
 import { registerPasskey } from '../support/softwareAuthenticator';
 import { createTestServer } from '../support/testServer';
 

@@ -6,7 +6,8 @@ import { createDevSettings } from '@/dev/serverSettings';
 import { CHALLENGE_LIFETIME_MS } from '@/functions/src/account/passkeyChallenges';
 import { MAX_PASSKEY_COUNT } from '@/src/lib/model/api/account';
 
-import { expectRefusal, getTokenUserId } from '../support/signIn';
+import { expectRefusal } from '../support/expectRefusal';
+import { getTokenUserId } from '../support/signIn';
 import { createSoftwareAuthenticator, registerPasskey } from '../support/softwareAuthenticator';
 import { createTestServer } from '../support/testServer';
 

@@ -6,14 +6,9 @@ import { getMapRef, getMemberRef } from '@/functions/src/shared/maps';
 import { getUserRef } from '@/functions/src/shared/users';
 import { createBranchData } from '@/tests/support/branchData';
 
-import {
-  createEmail,
-  expectRefusal,
-  getWrongCode,
-  readLastCode,
-  signInWithCode,
-  verifyCode,
-} from '../support/signIn';
+import { createEmail } from '../support/createEmail';
+import { expectRefusal } from '../support/expectRefusal';
+import { getWrongCode, readLastCode, signInWithCode, verifyCode } from '../support/signIn';
 import { createTestServer } from '../support/testServer';
 
 const server = createTestServer();

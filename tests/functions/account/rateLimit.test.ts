@@ -2,7 +2,9 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { consumeRateLimit } from '@/functions/src/shared/rateLimit';
 
-import { createEmail, expectRefusal, requestCode } from '../support/signIn';
+import { createEmail } from '../support/createEmail';
+import { expectRefusal } from '../support/expectRefusal';
+import { requestCode } from '../support/signIn';
 import { createTestServer } from '../support/testServer';
 
 const server = createTestServer();

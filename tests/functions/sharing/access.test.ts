@@ -1,10 +1,11 @@
 import { seedAccount } from '@/dev/seed/seedAccount';
 
+import { createEmail } from '../support/createEmail';
 import { createTestServer } from '../support/testServer';
-import { createAddress, seedSharedMap } from './sharedMap';
+import { seedSharedMap } from './sharedMap';
 
 const server = createTestServer();
-const invitedAddress = createAddress();
+const invitedAddress = createEmail();
 const WRONG_ROLES = ['editor', 'viewer', 'invited', 'removed', 'stranger'];
 const INVALID_IDS = ['', 'a/b', '__name__', 'x'.repeat(129), 7, null];
 const INVALID_VALUES = {

@@ -7,8 +7,10 @@ import { claimInvitations } from '@/functions/src/sharing/claimInvitations';
 import { createId } from '@/src/lib/model/ids';
 import { INVITATION_LIMITS } from '@/src/lib/model/sharing/invitations';
 
+import { createEmail } from '../support/createEmail';
+import { expectRefusal } from '../support/expectRefusal';
 import { createTestServer } from '../support/testServer';
-import { createAddress, seedSharedMap } from './sharedMap';
+import { seedSharedMap } from './sharedMap';
 
 const server = createTestServer();
 
@@ -17,7 +19,7 @@ let email;
 
 beforeEach(async () => {
   map = await seedSharedMap(server);
-  email = createAddress();
+  email = createEmail();
 });
 afterEach(() => jest.restoreAllMocks());
 
@@ -25,7 +27,6 @@ const inviteAddress = (address, role = 'editor') => map.callAsOwner('inviteMembe
 const getMailedLink = () => server.sentMail.at(-1).text.match(/\/invite\/(\S+)/)[1];
 const acceptMailedLink = (account) =>
   server.callFunction('acceptInvitation', account, { link: getMailedLink() });
-const expectRefusal = (promise, reason) => expect(promise).rejects.toMatchObject({ details: { reason } });
 
 describe('inviting', () => {
   test('an address without an account gets an open invitation, whatever its letter case', async () => {
@@ -111,7 +112,7 @@ describe('limits', () => {
   test('members and open invitations share one limit', async () => {
     await map.mapRef.update({ memberIds: Array.from({ length: LIMITS.membersPerMap - 1 }, createId) });
     await inviteAddress(email);
-    await expectRefusal(inviteAddress(createAddress()), 'member-limit');
+    await expectRefusal(inviteAddress(createEmail()), 'member-limit');
   });
 
   test("a sender's invitations are limited for a day", async () => {
@@ -119,9 +120,9 @@ describe('limits', () => {
     await server.db
       .doc(`rateLimits/invitations_${map.owner.userId}`)
       .update({ count: INVITATION_LIMITS.mailsPerSenderPerDay });
-    await expectRefusal(inviteAddress(createAddress()), 'rate-limited');
+    await expectRefusal(inviteAddress(createEmail()), 'rate-limited');
     server.clock.advance(millisecondsInDay);
-    expect(await inviteAddress(createAddress())).toEqual({ outcome: 'sent' });
+    expect(await inviteAddress(createEmail())).toEqual({ outcome: 'sent' });
   });
 
   test('one invitation can be mailed only a few times a day', async () => {
@@ -147,7 +148,7 @@ describe('joining', () => {
 
   test('proving the address joins every map it was invited to', async () => {
     const otherMap = await seedSharedMap(server);
-    const address = createAddress();
+    const address = createEmail();
     await inviteAddress(address, 'viewer');
     await otherMap.callAsOwner('inviteMember', { email: address, role: 'editor' });
     const newAccount = await seedAccount(server, { email: address });

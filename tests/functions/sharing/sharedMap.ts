@@ -1,10 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import { seedAccount } from '@/dev/seed/seedAccount';
 import { seedMap } from '@/dev/seed/seedMap';
 import { createBranchData } from '@/tests/support/branchData';
-
-export const createAddress = () => `guest-${randomUUID().slice(0, 8)}@example.com`;
 
 /** A map with an owner, an editor and a viewer. `options` overrides those of seedMap. */
 export async function seedSharedMap(server, options = {}) {

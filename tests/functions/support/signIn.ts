@@ -1,16 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-export function createEmail() {
-  return `user-${randomUUID().slice(0, 8)}@example.com`;
-}
-
 /** A six-digit code that differs from every one of `codes`. */
 export function getWrongCode(...codes) {
   return ['000000', '111111', '222222'].find((code) => !codes.includes(code));
-}
-
-export function expectRefusal(call, reason) {
-  return expect(call).rejects.toMatchObject({ details: { reason } });
 }
 
 /** Each call comes from another network address, so that the per-caller limit plays no part. */

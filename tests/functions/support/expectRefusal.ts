@@ -1,0 +1,3 @@
+export function expectRefusal(call, reason) {
+  return expect(call).rejects.toMatchObject({ details: { reason } });
+}
