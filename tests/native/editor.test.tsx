@@ -3,13 +3,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { BackHandler } from 'react-native';
 
 import { launchOfflineApp } from './support/launchOfflineApp';
-
-async function pressButtons(...names) {
-  for (const name of names) {
-    const button = await screen.findByRole('button', { name });
-    await act(async () => fireEvent.press(button));
-  }
-}
+import { pressButtons } from './support/pressButtons';
 
 /** Creates a map offline, types its root and one child, and shows the outline. */
 async function createGardenMap() {
