@@ -1,7 +1,7 @@
 import type { Caller } from '../shared/callable';
 import type { ServerContext } from '../shared/context';
-import { createPlanError } from './planError';
 import type { ReceiptChecker, VerifiedPurchase } from './receiptChecker';
+import { createRefusal } from './refusals';
 import { getSubscriptionRef, saveSubscription, type StoredSubscription } from './subscriptions';
 
 /** False when `purchase` is already recorded, or when `stored` is another purchase that runs at least as long. */
@@ -30,12 +30,12 @@ export async function recordPurchase(
   { receipt }: { receipt: string },
 ): Promise<void> {
   const { db, clock, receiptChecker } = context;
-  if (!receiptChecker) throw createPlanError('billing-unavailable');
+  if (!receiptChecker) throw createRefusal('billing-unavailable');
   const purchase = await receiptChecker.verify(receipt);
-  if (!purchase) throw createPlanError('receipt-invalid');
-  if (purchase.accountId !== userId) throw createPlanError('receipt-other-account');
+  if (!purchase) throw createRefusal('receipt-invalid');
+  if (purchase.accountId !== userId) throw createRefusal('receipt-other-account');
   if (purchase.status === 'expired' || purchase.periodEnd <= clock.now())
-    throw createPlanError('receipt-expired');
+    throw createRefusal('receipt-expired');
 
   await db.runTransaction(async (transaction) => {
     const stored = (await transaction.get(getSubscriptionRef(db, userId))).data();

@@ -6,17 +6,17 @@ import type { Caller } from '../shared/callable';
 import type { ServerContext } from '../shared/context';
 import { forEachDocument } from '../shared/forEachDocument';
 import { getUserPlan, getUserRef } from '../shared/users';
-import { createPlanError } from './planError';
+import { createRefusal } from './refusals';
 
 export async function startTrial({ db, clock }: ServerContext, { userId }: Caller): Promise<void> {
   const userRef = getUserRef(db, userId);
   await db.runTransaction(async (transaction) => {
     const user = (await transaction.get(userRef)).data();
     if (!user) return;
-    if (user.trialEndsAt) throw createPlanError('trial-used');
+    if (user.trialEndsAt) throw createRefusal('trial-used');
     const now = clock.now();
     const trialEndsAt = Timestamp.fromMillis(getTrialEnd(user.createdAt.toMillis()));
-    if (now >= trialEndsAt.toMillis()) throw createPlanError('trial-window-closed');
+    if (now >= trialEndsAt.toMillis()) throw createRefusal('trial-window-closed');
     transaction.update(userRef, { trialEndsAt, plan: getUserPlan({ ...user, trialEndsAt }, now) });
   });
 }

@@ -2,7 +2,7 @@ import { HttpsError, type FunctionsErrorCode } from 'firebase-functions/https';
 
 import type { PlanRefusalReason } from '@/src/lib/model/api/plans';
 
-const ERRORS: Record<PlanRefusalReason, [FunctionsErrorCode, string]> = {
+const REFUSALS: Record<PlanRefusalReason, [FunctionsErrorCode, string]> = {
   'trial-used': ['failed-precondition', 'trialEndsAt is already set'],
   'trial-window-closed': ['failed-precondition', 'The trial period after createdAt has ended'],
   'billing-unavailable': ['failed-precondition', 'context.receiptChecker is not configured'],
@@ -11,7 +11,7 @@ const ERRORS: Record<PlanRefusalReason, [FunctionsErrorCode, string]> = {
   'receipt-expired': ['failed-precondition', "The purchase's periodEnd has passed"],
 };
 
-export function createPlanError(reason: PlanRefusalReason): HttpsError {
-  const [code, message] = ERRORS[reason];
+export function createRefusal(reason: PlanRefusalReason): HttpsError {
+  const [code, message] = REFUSALS[reason];
   return new HttpsError(code, message, { reason });
 }
