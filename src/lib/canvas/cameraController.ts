@@ -47,7 +47,6 @@ export class CameraController implements MapCanvasHandle {
     );
   }
 
-  /** Moves the camera as little as possible to bring the topic inside the insets. */
   revealTopic(topicId: string): void {
     const placed = this.store.layout.getPlacedTopic(topicId);
     if (!placed) return;

@@ -40,6 +40,8 @@ export interface MapCanvasHandle {
   fitToContent(): void;
   /** Animates the topic to the centre. With `fitChildren`, also zooms so that its children are in view. */
   centerTopic(topicId: string, options?: { fitChildren?: boolean }): void;
+  /** Moves the camera as little as possible to bring the topic inside the insets. */
+  revealTopic(topicId: string): void;
   /** The visible topic that an arrow key selects. */
   getNeighborId(topicId: string, direction: Direction): string | null;
 }
