@@ -1,11 +1,15 @@
-import { startBackend } from './lib/backend';
+import { checkBackendPrerequisites } from './lib/backend';
+import { runPlaywright } from './lib/playwright';
 import { findChromium } from './lib/prerequisites';
-import { runCommand, runScript } from './lib/processes';
+import { runScript } from './lib/processes';
+import { getScreenDevices } from './lib/screenDevices';
 import { serveWebBuild } from './lib/webBuild';
+
+const SHARDS_PER_DEVICE = 2;
 
 runScript(async () => {
   findChromium();
-  await startBackend('test');
+  await checkBackendPrerequisites();
   await serveWebBuild();
-  await runCommand(['playwright', 'test', '--config', 'tests/screens', ...process.argv.slice(2)]);
+  await runPlaywright('tests/screens', getScreenDevices().length * SHARDS_PER_DEVICE, process.argv.slice(2));
 });

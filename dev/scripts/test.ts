@@ -1,10 +1,13 @@
 import { parseArgs } from 'node:util';
 
 import { checkBackendPrerequisites, startBackend } from './lib/backend';
+import { runPlaywright } from './lib/playwright';
 import { findChromium, requireFreePort } from './lib/prerequisites';
 import { runCommand, runScript, ScriptError } from './lib/processes';
 import { checkProductionBundles } from './lib/productionBundles';
 import { serveWebBuild } from './lib/webBuild';
+
+const BROWSER_SHARD_COUNT = 5;
 
 interface Stage {
   name: string;
@@ -18,20 +21,20 @@ function runJest(projects: string[], filters: string[]): Promise<void> {
   return runCommand(['jest', ...filters, '--selectProjects', ...projects]);
 }
 
+async function runEmulatorTests(filters: string[]): Promise<void> {
+  await startBackend('test');
+  await runJest(['emulator'], filters);
+}
+
 async function runBrowserTests(filters: string[]): Promise<void> {
+  await serveWebBuild();
   // Tests tagged @clock move the backend's only clock, so they run after the others.
-  for (const grepFlag of ['--grep-invert', '--grep']) {
-    await runCommand([
-      'playwright',
-      'test',
-      '--config',
-      'tests/e2e',
-      '--pass-with-no-tests',
-      grepFlag,
-      '@clock',
-      ...filters,
-    ]);
-  }
+  await runPlaywright('tests/e2e', filters.length > 0 ? 1 : BROWSER_SHARD_COUNT, [
+    '--grep-invert',
+    '@clock',
+    ...filters,
+  ]);
+  await runPlaywright('tests/e2e', 1, ['--grep', '@clock', ...filters]);
 }
 
 const STAGES: Stage[] = [
@@ -40,7 +43,7 @@ const STAGES: Stage[] = [
   { name: 'unit', run: (filters) => runJest(['unit'], filters) },
   { name: 'native', run: (filters) => runJest(['ios', 'android'], filters) },
   { name: 'bundles', run: checkProductionBundles },
-  { name: 'emulator', requires: 'backend', run: (filters) => runJest(['emulator'], filters) },
+  { name: 'emulator', requires: 'backend', run: runEmulatorTests },
   { name: 'browser', requires: 'app', run: runBrowserTests },
 ];
 
@@ -58,19 +61,15 @@ runScript(async () => {
     allowPositionals: true,
   });
   const stages = selectStages(values.only?.split(','));
-  const firstBackendStage = stages.find(({ requires }) => requires !== undefined);
-  const firstAppStage = stages.find(({ requires }) => requires === 'app');
 
   // Checked up front, so that a missing prerequisite does not surface minutes into the run.
-  if (firstBackendStage) await checkBackendPrerequisites();
-  if (firstAppStage) {
+  if (stages.some(({ requires }) => requires !== undefined)) await checkBackendPrerequisites();
+  if (stages.some(({ requires }) => requires === 'app')) {
     findChromium();
     await requireFreePort('app');
   }
   for (const stage of stages) {
     console.log(`\n=== ${stage.name} ===`);
-    if (stage === firstBackendStage) await startBackend('test');
-    if (stage === firstAppStage) await serveWebBuild();
     await stage.run(positionals);
   }
   console.log(`\nStages: ${stages.length} passed, 0 failed`);

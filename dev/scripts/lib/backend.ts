@@ -7,7 +7,7 @@ import { context as createBuildContext } from 'esbuild';
 import { FUNCTIONS_URL, LISTEN_HOST, LOOPBACK_HOST, PORTS, PROJECT_ID } from '../../addresses';
 import { BUILD_DIRECTORY, DEV_DATA_DIRECTORY, ROOT_DIRECTORY } from './paths';
 import { requireExecutable, requireFreePort } from './prerequisites';
-import { startService } from './processes';
+import { startService, stopProcesses } from './processes';
 import { waitForUrl } from './waitForUrl';
 
 const BACKEND_PORT_NAMES = ['auth', 'firestore', 'functions', 'inbox', 'smtp', 'files'] as const;
@@ -56,8 +56,9 @@ export async function checkBackendPrerequisites(): Promise<void> {
   for (const name of BACKEND_PORT_NAMES) await requireFreePort(name);
 }
 
-/** "development" keeps its data and rebuilds the functions on change. "test" starts empty. */
+/** "development" keeps its data and rebuilds the functions on change. "test" starts empty, also when called again. */
 export async function startBackend(mode: 'development' | 'test'): Promise<void> {
+  await stopProcesses();
   await checkBackendPrerequisites();
   const isDevelopment = mode === 'development';
   const dataDirectory = isDevelopment ? DEV_DATA_DIRECTORY : path.join(BUILD_DIRECTORY, 'test-data');

@@ -58,10 +58,15 @@ async function stopProcess(child: ChildProcess): Promise<void> {
   killProcessGroup(child);
 }
 
+/** Stops every running child process. */
+export async function stopProcesses(): Promise<void> {
+  await Promise.all([...runningProcesses].map(stopProcess));
+}
+
 async function exitScript(exitCode: number): Promise<void> {
   if (isExiting) return;
   isExiting = true;
-  await Promise.all([...runningProcesses].map(stopProcess));
+  await stopProcesses();
   process.exit(exitCode);
 }
 
@@ -81,7 +86,9 @@ export function startService(name: string, command: Command, environment: Enviro
   const logPath = path.join(BUILD_DIRECTORY, 'logs', `${name}.log`);
   mkdirSync(path.dirname(logPath), { recursive: true });
   const logFile = openSync(logPath, 'w');
-  spawnProcess(command, environment, ['ignore', logFile, logFile]).once('exit', (exitCode) => {
+  const service = spawnProcess(command, environment, ['ignore', logFile, logFile]);
+  service.once('exit', (exitCode) => {
+    if (service.killed) return;
     failScript(new ScriptError(`Service "${name}" exited with code ${exitCode}; see ${logPath}.`));
   });
 }

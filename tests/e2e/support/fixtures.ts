@@ -4,7 +4,6 @@ import { connectAdmin, type AdminClient } from '@/dev/adminClient';
 import type { Identity } from '@/functions/src/shared/maps';
 
 import { createSignedInStorageState } from './authState';
-import { trackFirestoreChannels } from './firestoreChannels';
 import { setNavigatorOnline } from './network';
 
 /** What the browser and the Firestore SDK log for a failed request, which tests cause on purpose. */
@@ -33,12 +32,11 @@ export const test = baseTest.extend<TestFixtures, { admin: AdminClient }>({
   },
 
   openApp: async ({ admin, browser, consoleErrors }, provideFixture) => {
-    const cleanups = [];
+    const contexts = [];
     await provideFixture(async (account, path = '/', options = {}) => {
       const storageState = account ? await createSignedInStorageState(admin, account.userId) : undefined;
       const context = await browser.newContext({ storageState, ...options });
-      const terminateChannels = trackFirestoreChannels(context);
-      cleanups.push(() => context.close().then(terminateChannels));
+      contexts.push(context);
       // Keeps Fast Refresh from reloading the page when the tests run against `npm run dev`.
       await context.routeWebSocket(/\/(hot|message)/, () => undefined);
       const page = await context.newPage();
@@ -51,7 +49,7 @@ export const test = baseTest.extend<TestFixtures, { admin: AdminClient }>({
       await page.goto(path);
       return page;
     });
-    await Promise.all(cleanups.map((cleanUp) => cleanUp()));
+    await Promise.all(contexts.map((context) => context.close()));
   },
 });
 
