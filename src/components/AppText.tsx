@@ -22,6 +22,8 @@ interface AppTextProps extends TextProps {
 }
 
 export const MAX_FONT_SCALE = 2;
+/** For headings, and for labels in a bar of fixed height. */
+export const COMPACT_MAX_FONT_SCALE = 1.4;
 
 export function AppText({
   variant = 'body',

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '@/constants/tokens';
 
-import { AppText } from './AppText';
+import { AppText, COMPACT_MAX_FONT_SCALE } from './AppText';
 import { Button } from './Button';
 
 interface HeadlineProps {
@@ -16,9 +16,9 @@ interface HeadlineProps {
 export function Headline({ text, accentSuffix = '' }: HeadlineProps): ReactElement {
   return (
     <View style={styles.headline}>
-      <AppText variant="display" role="heading" maxFontSizeMultiplier={1.4}>
+      <AppText variant="display" role="heading" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
         {text.slice(0, text.length - accentSuffix.length)}
-        <AppText variant="display" tone="accent" maxFontSizeMultiplier={1.4}>
+        <AppText variant="display" tone="accent" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           {accentSuffix}
         </AppText>
       </AppText>

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '@/constants/tokens';
 import { navigateBack } from '@/src/lib/navigation';
 
-import { AppText } from './AppText';
+import { AppText, COMPACT_MAX_FONT_SCALE } from './AppText';
 import { IconButton } from './IconButton';
 
 /** Bottom padding that keeps a tab's scrolling content clear of the floating tab bar. */
@@ -58,7 +58,7 @@ export function Screen({
                     variant={kind === 'tab' ? 'tabTitle' : 'title'}
                     role="heading"
                     numberOfLines={1}
-                    maxFontSizeMultiplier={1.4}
+                    maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
                   >
                     {title}
                   </AppText>

@@ -7,15 +7,16 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { createContext, use, useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDebouncedCallback } from 'use-debounce';
 
 import { colors, radii, sizes, spacing } from '@/constants/tokens';
 import { useBackHandler } from '@/src/lib/device/backHandler';
+import { useKeyboardHeight } from '@/src/lib/device/useKeyboardHeight';
 import { registerOpenSheet } from '@/src/lib/overlays/sheets';
 
-import { AppText } from './AppText';
+import { AppText, COMPACT_MAX_FONT_SCALE } from './AppText';
 import { IconButton } from './IconButton';
 
 export const PREVIEW_SHEET_HEIGHT_FRACTION = 0.55;
@@ -39,7 +40,7 @@ function SheetHeader(): ReactElement {
           variant="title"
           role="heading"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
           style={styles.title}
         >
           {use(TitleContext)}
@@ -101,7 +102,7 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   // The library skips its onClose when a resize, such as the keyboard hiding, interrupts the closing animation.
   const scheduleClose = useDebouncedCallback(onClose, CLOSE_ANIMATION_TIMEOUT_MS);
   useBackHandler(onClose);

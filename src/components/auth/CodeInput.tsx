@@ -5,7 +5,7 @@ import { colors, radii, spacing } from '@/constants/tokens';
 import { CODE_RULES } from '@/src/lib/model/api/account';
 import { parseCodeInput } from '@/src/lib/model/codeInput';
 
-import { AppText } from '../AppText';
+import { AppText, COMPACT_MAX_FONT_SCALE } from '../AppText';
 import { BareTextInput } from '../TextField';
 
 interface CodeInputProps {
@@ -21,7 +21,7 @@ export function CodeInput({ code, onChange }: CodeInputProps): ReactElement {
     <View style={styles.row}>
       {Array.from({ length: CODE_RULES.length }, (_, index) => (
         <View key={index} aria-hidden style={[styles.box, index < activeBoxCount && styles.activeBox]}>
-          <AppText variant="title" maxFontSizeMultiplier={1.4}>
+          <AppText variant="title" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
             {code[index]}
           </AppText>
         </View>

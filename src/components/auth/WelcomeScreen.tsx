@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '@/constants/tokens';
 import { useSignInProgress } from '@/src/lib/account/signInProgress';
 
-import { AppText } from '../AppText';
+import { AppText, COMPACT_MAX_FONT_SCALE } from '../AppText';
 import { Button } from '../Button';
 import { Headline } from '../EmptyState';
 import { LogoMark } from '../LogoMark';
@@ -62,7 +62,7 @@ export function WelcomeScreen(): ReactElement {
     <Screen kind="plain" background={<Watermark />}>
       <View style={styles.brand}>
         <LogoMark size={32} />
-        <AppText variant="title" maxFontSizeMultiplier={1.4}>
+        <AppText variant="title" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           Offshoot
         </AppText>
       </View>

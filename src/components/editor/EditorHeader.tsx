@@ -10,7 +10,7 @@ import { useEditor, useSessionStatus, useThemeId } from '@/src/lib/editor/editor
 import { useMapMenu } from '@/src/lib/editor/useMapMenu';
 import { navigateBack } from '@/src/lib/navigation';
 
-import { AppText } from '../AppText';
+import { AppText, COMPACT_MAX_FONT_SCALE } from '../AppText';
 import { IconButton } from '../IconButton';
 import { PresenceAvatars } from '../share/PresenceAvatars';
 import { Touchable } from '../Touchable';
@@ -39,7 +39,7 @@ export const EditorHeader = memo(function EditorHeader({ peers }: { peers: PeerS
       <View style={styles.row}>
         <IconButton icon="chevron-back" label="Back" onPress={navigateBack} />
         <Touchable onPress={renameMap} accessibilityHint="Renames the map" style={styles.title}>
-          <AppText variant="title" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <AppText variant="title" numberOfLines={1} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
             {title}
           </AppText>
         </Touchable>

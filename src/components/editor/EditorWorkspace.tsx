@@ -1,10 +1,11 @@
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardStickyView, useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/constants/tokens';
 import type { MapCanvasHandle, PeerSelection } from '@/src/lib/canvas/canvasTypes';
+import { useKeyboardHeight } from '@/src/lib/device/useKeyboardHeight';
 import { useEditorState } from '@/src/lib/editor/editorContext';
 
 import { SyncChip } from '../sync/SyncChip';
@@ -33,7 +34,7 @@ function BottomPanel({ onFit }: { onFit: () => void }): ReactElement {
 
 export function EditorWorkspace({ peers }: { peers: PeerSelection[] }): ReactElement {
   const safeArea = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const view = useEditorState((state) => state.view);
   const isFocused = useEditorState((state) => state.focusTopicId !== null);
   const isSheetOpen = useEditorState((state) => state.sheet !== null);

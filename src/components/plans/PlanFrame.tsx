@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants/tokens';
 import { PLAN_NAMES, type Plan } from '@/src/lib/model/plans';
 
-import { AppText } from '../AppText';
+import { AppText, COMPACT_MAX_FONT_SCALE } from '../AppText';
 import { Card } from '../Card';
 
 interface PlanFrameProps {
@@ -20,7 +20,7 @@ export function PlanFrame({ plan, detail, testID, children }: PlanFrameProps): R
     <Card>
       <View testID={testID} style={styles.content}>
         <View style={styles.header}>
-          <AppText variant="title" maxFontSizeMultiplier={1.4}>
+          <AppText variant="title" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
             {PLAN_NAMES[plan]}
           </AppText>
           {detail}

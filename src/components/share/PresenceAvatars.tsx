@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/constants/tokens';
-import { AppText } from '@/src/components/AppText';
+import { AppText, COMPACT_MAX_FONT_SCALE } from '@/src/components/AppText';
 import { Avatar } from '@/src/components/Avatar';
 import { Touchable } from '@/src/components/Touchable';
 import type { PeerSelection } from '@/src/lib/canvas/canvasTypes';
@@ -65,7 +65,7 @@ export function PresenceAvatars({ peers }: { peers: readonly PeerSelection[] }):
         >
           <PeerAvatar peer={secondPeer} offsetX={-AVATAR_OVERLAP / 2} />
           {hasMenu && (
-            <AppText variant="badge" maxFontSizeMultiplier={1.4} style={styles.count}>
+            <AppText variant="badge" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} style={styles.count}>
               +{hiddenPeers.length}
             </AppText>
           )}

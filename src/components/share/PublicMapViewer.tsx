@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sizes, spacing } from '@/constants/tokens';
-import { AppText } from '@/src/components/AppText';
+import { AppText, COMPACT_MAX_FONT_SCALE } from '@/src/components/AppText';
 import { Badge } from '@/src/components/Badge';
 import { Button } from '@/src/components/Button';
 import { MapCanvas } from '@/src/components/canvas/MapCanvas';
@@ -55,7 +55,7 @@ export function PublicMapViewer({
             variant="title"
             role="heading"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             style={styles.title}
           >
             {title}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
 import { colors, radii, spacing } from '@/constants/tokens';
-import { AppText, type Tone } from '@/src/components/AppText';
+import { AppText, COMPACT_MAX_FONT_SCALE, type Tone } from '@/src/components/AppText';
 import { Icon, type IconName } from '@/src/components/Icon';
 import { useEditor, useSessionStatus } from '@/src/lib/editor/editorContext';
 import { useSyncSummary } from '@/src/lib/mapSync/syncContext';
@@ -21,7 +21,12 @@ function StatusChip({ icon, label, tone = 'warning' }: StatusChipProps): ReactEl
   return (
     <View role="status" aria-live="polite" style={styles.chip}>
       <Icon name={icon} size={16} tone={tone} />
-      <AppText variant="label" tone={tone} maxFontSizeMultiplier={1.4} style={styles.label}>
+      <AppText
+        variant="label"
+        tone={tone}
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>
