@@ -43,9 +43,16 @@ service cloud.firestore {
       match /cursors/{queueId} {
         allow read: if isUser(userId);
         allow create, update: if isUser(userId)
-          && getChangedFields().hasOnly(['sequence', 'updatedAt'])
+          && getChangedFields().hasOnly(['sequence', 'expectedMaxSequence', 'updatedAt'])
           && request.resource.data.sequence is int
-          && request.resource.data.updatedAt == request.time;
+          && request.resource.data.updatedAt == request.time
+          && meetsCursorPrecondition(request.resource.data);
+
+        // Refuses the replay of a commit that did not read the cursor.
+        function meetsCursorPrecondition(data) {
+          return !('expectedMaxSequence' in data) || (data.expectedMaxSequence is int
+            && (resource == null || resource.data.sequence <= data.expectedMaxSequence));
+        }
       }
     }
 
@@ -130,8 +137,9 @@ service cloud.firestore {
         function isValidTopic(data, changed) {
           return isValidRecord(data, changed, [
               'parentId', 'order', 'x', 'y', 'side', 'collapsed', 'slideOrder',
-              'icon', 'shape', 'fillColor', 'textColor', 'text', 'note', 'links', 'attachmentIds'
+              'icon', 'shape', 'fillColor', 'textColor', 'text', 'note', 'links', 'attachmentIds', 'precondition'
             ])
+            && (!('precondition' in changed) || meetsTopicPrecondition(data.precondition))
             && hasValidPosition(data, changed)
             && hasValidStyle(data, changed)
             && (topicId != 'root' || !('deleted' in changed) || !data.deleted)
@@ -140,6 +148,15 @@ service cloud.firestore {
             && (!('links' in changed) || areValidLinks(data.links, getStoredList('links')))
             && (!('attachmentIds' in changed)
               || areValidAttachmentIds(data.attachmentIds, getStoredList('attachmentIds')));
+        }
+
+        // Refuses a rename that did not read the topic, if a teammate has renamed or deleted it meanwhile.
+        // Each commit has a new salt, so its precondition always counts as changed.
+        function meetsTopicPrecondition(precondition) {
+          return precondition.size() == 2
+            && isId(precondition.salt)
+            && precondition.textHash == hashing.sha256(precondition.salt + resource.data.text).toHexString().lower()
+            && !resource.data.deleted;
         }
 
         function hasValidPosition(data, changed) {

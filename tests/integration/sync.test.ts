@@ -3,6 +3,9 @@ import { deleteApp } from 'firebase-admin/app';
 import { buildWriteStamp } from '@/functions/src/shared/maps';
 import { addTask } from '@/src/lib/model/commands/tasks';
 import { updateRecordPatch } from '@/src/lib/model/patch';
+import { assumeSnapshot } from '@/src/lib/sync/queue/assumeSnapshot';
+import { planCommit } from '@/src/lib/sync/queue/planCommit';
+import { selectBatch } from '@/src/lib/sync/queue/selectBatch';
 import firestoreSampleV1 from '@/tests/fixtures/formats/firestore-v1.json';
 import { EmulatorBackend } from '@/tests/simulation/emulatorBackend';
 import { Random } from '@/tests/simulation/random';
@@ -116,4 +119,60 @@ test.each([
     shape: 'line',
   });
   expect(engine.getRecoveredEdits()).toMatchObject([{ reason: 'refused', changes: [refusedPatch] }]);
+});
+
+describe('the commit of a rename', () => {
+  const SEEN_TEXT = 'Café 计划 😀';
+  let topicRef;
+  let commitRename;
+
+  beforeEach(async () => {
+    const userId = await backend.createUser('Sam Reyes');
+    const mapId = await backend.seedMap(userId, createBranchData(['Plan', `  ${SEEN_TEXT}`]));
+    const server = await backend.connectUser(userId);
+    const { id } = (await backend.readRecords(mapId, 'topics')).find((topic) => topic.id !== 'root');
+    const change = {
+      ...updateRecordPatch('topics', id, { text: 'Mine' }),
+      replacedText: { text: SEEN_TEXT },
+    };
+    const batch = selectBatch([{ writerId: 'writer', sequence: 1, createdAt: 0, change }], 1);
+    const assumedSnapshot = assumeSnapshot(batch);
+    topicRef = admin.db.doc(`maps/${mapId}/topics/${id}`);
+    commitRename = () =>
+      server.commit({
+        mapId,
+        queueId: 'queue',
+        recordsToRead: batch.recordsToRead,
+        assumedSnapshot,
+        createPlan: (snapshot) => ({
+          ...planCommit(batch.ops, snapshot),
+          hasRead: snapshot !== assumedSnapshot,
+        }),
+      });
+  });
+
+  test('reads nothing when the topic has the text that its author saw', async () => {
+    const { hasRead } = await commitRename();
+    expect([hasRead, (await topicRef.get()).get('text')]).toEqual([false, 'Mine']);
+  });
+
+  test('keeps a text that its author had not seen', async () => {
+    await topicRef.update({ text: 'Theirs' });
+    expect((await commitRename()).writes).toMatchObject([
+      { entity: 'topics', fields: { text: 'Mine' } },
+      { entity: 'recovered', fields: { value: 'Theirs' } },
+    ]);
+  });
+
+  test('reports a topic that was deleted meanwhile', async () => {
+    await topicRef.update({ deleted: true });
+    expect((await commitRename()).deletedTopicOps).toHaveLength(1);
+  });
+
+  test('is not applied again after a teammate restored the earlier text', async () => {
+    await commitRename();
+    await topicRef.update({ text: SEEN_TEXT });
+    await commitRename();
+    expect((await topicRef.get()).get('text')).toBe(SEEN_TEXT);
+  });
 });

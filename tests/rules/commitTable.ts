@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import { arrayRemove, arrayUnion, deleteField } from 'firebase/firestore';
 
 import { LIMITS } from '@/constants/limits';
@@ -23,8 +25,14 @@ const TOPIC_WITH_EVERY_FIELD = buildTopic({
   attachmentIds: createList(LIMITS.filesPerTopic, 'file'),
 });
 
+function buildGuardedRename(expectedText, preconditionFields = {}) {
+  const textHash = createHash('sha256').update(`salt${expectedText}`).digest('hex');
+  return { text: 'Renamed', precondition: { salt: 'salt', textHash, ...preconditionFields } };
+}
+
 /** Rows are [actor, description, fields by path within the map]. Each row is one commit. */
 export const ALLOWED_COMMITS = [
+  ['editor', 'rename a topic that has the expected text', { 'topics/a': buildGuardedRename('Idea') }],
   ['editor', 'rename the root', { 'topics/root': { text: 'Goal' } }],
   [
     'editor',
@@ -75,6 +83,14 @@ export const ALLOWED_COMMITS = [
 ];
 
 export const DENIED_COMMITS = [
+  ['editor', 'rename a topic that lacks the expected text', { 'topics/a': buildGuardedRename('Other') }],
+  ['viewer', 'rename a topic that has the expected text', { 'topics/a': buildGuardedRename('Idea') }],
+  [
+    'editor',
+    'store another field in a precondition',
+    { 'topics/a': buildGuardedRename('Idea', { extra: 'x' }) },
+  ],
+  ['editor', 'create a topic with a precondition', { 'topics/new': buildTopic(buildGuardedRename('')) }],
   ['viewer', 'raise their own role', { 'members/viewer': { role: 'editor' } }],
   ['editor', 'raise their own role', { 'members/editor': { role: 'owner' } }],
   ['removed', 'reactivate their own membership', { 'members/removed': { status: 'active' } }],

@@ -159,6 +159,8 @@ export const FIELD_TABLE = [
     baseFields: buildCursor(2),
     fields: {
       sequence: { valid: [0, 7], invalid: [1.5, '1'] },
+      // The stored sequence is 1.
+      expectedMaxSequence: { valid: [1, 7], invalid: [0, 1.5, '1', null] },
       updatedAt: refuseValues(FUTURE),
       unknownField: refuseValues('x'),
     },

@@ -3,6 +3,7 @@ import { setLogLevel } from 'firebase/firestore';
 
 import { seedAccount } from '@/dev/seed/seedAccount';
 import { seedMap } from '@/dev/seed/seedMap';
+import { computeSha256 } from '@/dev/sha256';
 import { connectUser } from '@/dev/userClient';
 import { buildStoredMember, getMapRef, getMemberRef } from '@/functions/src/shared/maps';
 import { createSyncServer } from '@/src/lib/firebase/createSyncServer';
@@ -68,7 +69,7 @@ export class EmulatorBackend {
   async connectUser(userId: string) {
     const client = await connectUser(this.admin, userId);
     this.clients.push(client);
-    return createSyncServer(client, userId);
+    return createSyncServer(client, userId, computeSha256);
   }
 
   async close() {

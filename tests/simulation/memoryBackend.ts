@@ -20,6 +20,15 @@ function comparePositions(first, second) {
   return second.id !== undefined && first.id > second.id ? 1 : -1;
 }
 
+/** The checks of firestore.rules on a commit without reads. */
+function meetsPreconditions(snapshot, assumedSnapshot) {
+  if (!assumedSnapshot || snapshot.cursor > assumedSnapshot.cursor) return false;
+  return [...assumedSnapshot.records].every(([key, { text }]) => {
+    const topic = snapshot.records.get(key);
+    return topic?.text === text && !topic.deleted;
+  });
+}
+
 /** Firestore and the callables in memory: optimistic transactions, listeners, roles and the text limit. */
 export class MemoryBackend {
   readonly clock = new VirtualClock();
@@ -113,7 +122,7 @@ export class MemoryBackend {
     await this.seedMap(userId, { topics: [{ text: title, depth: 0 }], connections: [] }, undefined, mapId);
   }
 
-  private async commit(userId: string, { mapId, queueId, recordsToRead, createPlan }) {
+  private async commit(userId: string, { mapId, queueId, recordsToRead, assumedSnapshot, createPlan }) {
     const map = this.requireMap(userId, mapId);
     const readEntry = ({ entity, id }) => map.collections[entity].get(id);
     const cursor = this.cursors.get(queueId);
@@ -121,7 +130,8 @@ export class MemoryBackend {
     const records = new Map(
       reads.flatMap(({ target, entry }) => (entry ? [[getTargetKey(target), entry.record]] : [])),
     );
-    const plan = createPlan({ cursor: cursor ?? 0, records });
+    const snapshot = { cursor: cursor ?? 0, records };
+    const plan = createPlan(meetsPreconditions(snapshot, assumedSnapshot) ? assumedSnapshot : snapshot);
 
     await waitForDelay(this.clock, TRANSACTION_DURATION_MS);
     if (

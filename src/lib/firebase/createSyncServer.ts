@@ -20,7 +20,7 @@ import { callEndpoint } from './callEndpoint';
 import type { FirebaseClient } from './client';
 import { SINGLE_ATTEMPT, WITH_METADATA } from './firestoreOptions';
 import { parseMapInfo } from './parseMapInfo';
-import { getCursorRef, runCommit, writeCursor } from './syncCommit';
+import { getCursorRef, runCommit, writeCursor, type CommitContext } from './syncCommit';
 import { throwServerError } from './syncErrors';
 import { fetchRecords, watchDocument, watchRecords } from './syncQueries';
 
@@ -40,7 +40,11 @@ async function fetchServerTime(db: Firestore, userId: string): Promise<number> {
 }
 
 /** The sync engine's backend on Firestore and Cloud Functions. */
-export function createSyncServer({ auth, db, functions }: FirebaseClient, userId: string): SyncServer {
+export function createSyncServer(
+  { auth, db, functions }: FirebaseClient,
+  userId: string,
+  computeSha256: CommitContext['computeSha256'],
+): SyncServer {
   const getMemberRef = (mapId: string): DocumentReference => doc(db, 'maps', mapId, 'members', userId);
   return {
     async createMap(id, title) {
@@ -52,7 +56,7 @@ export function createSyncServer({ auth, db, functions }: FirebaseClient, userId
     async touchMap(mapId, thumbnail) {
       await callEndpoint(functions, touchMapEndpoint, { mapId, thumbnail }).catch(throwServerError);
     },
-    commit: (request) => runCommit(db, userId, request).catch(throwServerError),
+    commit: (request) => runCommit({ db, userId, computeSha256 }, request).catch(throwServerError),
     fetchTime: () => fetchServerTime(db, userId).catch(throwServerError),
     fetchRole: (mapId) => getDocFromServer(getMemberRef(mapId)).then(parseRole, throwServerError),
     async fetchTopic(mapId, topicId) {

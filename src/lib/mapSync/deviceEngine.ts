@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { subscribeToForeground } from '@/src/lib/device/appState';
 import { tryAcquireLock } from '@/src/lib/device/locks';
 import { getIsOnline, subscribeToNetwork } from '@/src/lib/device/network';
+import { computeSha256 } from '@/src/lib/device/sha256';
 import { reportError } from '@/src/lib/errorReporting';
 import { getFirebase } from '@/src/lib/firebase/client';
 import { createSyncServer } from '@/src/lib/firebase/createSyncServer';
@@ -16,7 +17,7 @@ import { showSyncNotice } from './syncNotices';
 export function createDeviceEngine(userId: string): SyncEngine {
   return new SyncEngine({
     userId,
-    server: createSyncServer(getFirebase(), userId),
+    server: createSyncServer(getFirebase(), userId, computeSha256),
     storage: AsyncStorage,
     clock: systemClock,
     generateId: createId,

@@ -58,6 +58,11 @@ export interface CommitSnapshot {
   records: ReadonlyMap<string, MapRecord>;
 }
 
+/** Holds when the stored cursor is at most `cursor`, and each topic is live and has the same `text`. */
+export interface AssumedSnapshot extends CommitSnapshot {
+  records: ReadonlyMap<string, Topic>;
+}
+
 export interface CommitPlan {
   cursor: number;
   /** At most one per document, and without list changes. When empty, the cursor is not written either. */
@@ -68,6 +73,8 @@ export interface CommitRequest<Plan extends CommitPlan> {
   mapId: string;
   queueId: string;
   recordsToRead: RecordRef[];
+  /** When it holds, it replaces the reads, which saves a round trip and a request per record. */
+  assumedSnapshot: AssumedSnapshot | null;
   createPlan: (snapshot: CommitSnapshot) => Plan;
 }
 

@@ -4,6 +4,7 @@ import { getBackoffDelayMs } from '../backoff';
 import type { EngineContext } from '../engineContext';
 import { isServerError, ServerError } from '../syncServer';
 import { Timer, withTimeout } from '../timing';
+import { assumeSnapshot } from './assumeSnapshot';
 import { replaceLoneSurrogates } from './loneSurrogates';
 import type { OpQueue } from './opQueue';
 import { isMapCreation, type PendingOp } from './pendingOp';
@@ -131,14 +132,17 @@ export class QueueSender {
     }
   }
 
-  private async commitBatch(writerId: string, { ops, recordsToRead }: Batch): Promise<void> {
+  private async commitBatch(writerId: string, batch: Batch): Promise<void> {
     const { clock, server, recovered } = this.context;
     const { mapId } = this.queue;
+    // A refused assumption is retried with reads, which would double the requests that isolate a refused op.
+    const isHalved = this.maxBatchSize < MAX_COMMIT_WRITES;
     const commit = server.commit({
       mapId,
       queueId: `${writerId}-${mapId}`,
-      recordsToRead,
-      createPlan: (snapshot) => planCommit(ops, snapshot),
+      recordsToRead: batch.recordsToRead,
+      assumedSnapshot: isHalved ? null : assumeSnapshot(batch),
+      createPlan: (snapshot) => planCommit(batch.ops, snapshot),
     });
     const { appliedOps, deletedTopicOps } = await withTimeout(clock, commit);
     for (const op of deletedTopicOps) await recovered.addOps(this.queue, [op], 'topic-deleted');
