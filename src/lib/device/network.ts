@@ -1,13 +1,11 @@
-import NetInfo from '@react-native-community/netinfo';
 import { create } from 'zustand';
+
+import { watchConnectivity } from './connectivity';
 
 const useNetworkStore = create(() => ({ isOnline: true }));
 
 export function startNetworkMonitor(): void {
-  // The default reachability check sends requests to a third-party host.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
-  NetInfo.addEventListener(({ isConnected }) => {
-    const isOnline = isConnected !== false;
+  watchConnectivity((isOnline) => {
     if (isOnline !== getIsOnline()) useNetworkStore.setState({ isOnline });
   });
 }
