@@ -71,6 +71,18 @@ test('the topic being typed stays above the keyboard', async ({ admin, openApp }
   await expect.poll(isBetweenHeaderAndField).toBe(true);
 });
 
+test('the canvas follows a blank topic that Outdent moves far away', async ({ admin, openApp }) => {
+  const lines = ['Plan', '  A', ...Array.from({ length: 40 }, (_, index) => `    A${index}`)];
+  const { page, mapId } = await openSeededMap({ admin, openApp }, lines);
+  await tapTopic(page, 'A');
+  await tapButtons(page, 'Child');
+  await expect(getTopic(page, 'New topic')).toBeInViewport({ ratio: 0.9 });
+
+  await tapButtons(page, 'Outdent');
+  await expectServerOutline(admin, mapId, [...lines, '  ']);
+  await expect(getTopic(page, 'New topic')).toBeInViewport({ ratio: 0.9 });
+});
+
 test('an emoji that crosses the length limit is refused whole', async ({ admin, openApp }) => {
   const { page } = await openSeededMap({ admin, openApp }, ['Plan']);
   await tapButtons(page, 'Child');

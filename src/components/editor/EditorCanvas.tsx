@@ -6,8 +6,8 @@ import { useBranchClipboard } from '@/src/lib/editor/clipboard/useBranchClipboar
 import { useCanEdit, useEditor, useEditorState, useThemeId } from '@/src/lib/editor/editorContext';
 import { handleTap } from '@/src/lib/editor/handleTap';
 import { showTopicMenu } from '@/src/lib/editor/topicMenu';
-import { useCenterRequest } from '@/src/lib/editor/useCenterRequest';
 import { useEditorKeys } from '@/src/lib/editor/useEditorKeys';
+import { useRevealRequest } from '@/src/lib/editor/useRevealRequest';
 import { moveTopic, positionTopic } from '@/src/lib/model/commands/moveTopic';
 
 import { MapCanvas } from '../canvas/MapCanvas';
@@ -28,7 +28,10 @@ export function EditorCanvas({ canvasRef, insets, peers }: EditorCanvasProps): R
   const canEdit = useCanEdit();
   const clipboard = useBranchClipboard();
   const [initialCamera] = useState(editor.camera);
-  useCenterRequest(({ topicId, fitChildren }) => canvasRef.current?.centerTopic(topicId, { fitChildren }));
+  useRevealRequest(({ topicId, alignment }) => {
+    if (alignment === 'nearest') canvasRef.current?.revealTopic(topicId);
+    else canvasRef.current?.centerTopic(topicId, { fitChildren: alignment === 'fitChildren' });
+  });
   useEditorKeys((topicId, direction) => canvasRef.current?.getNeighborId(topicId, direction));
 
   const previewSheetHeight = useWindowDimensions().height * PREVIEW_SHEET_HEIGHT_FRACTION;

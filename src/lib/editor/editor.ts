@@ -16,7 +16,12 @@ import { UndoHistory } from '@/src/lib/model/undo/undoHistory';
 import { dismissToast, showToast, useToastStore, type Toast } from '@/src/lib/overlays/toasts';
 import type { MapSession } from '@/src/lib/sync/mapSessionTypes';
 
-import { INITIAL_EDITOR_STATE, type EditorSheet, type EditorState } from './editorState';
+import {
+  INITIAL_EDITOR_STATE,
+  type EditorSheet,
+  type EditorState,
+  type RevealAlignment,
+} from './editorState';
 import type { SavedView } from './savedView';
 import { TextEntry } from './textEntry';
 
@@ -101,8 +106,8 @@ export class Editor {
     );
   }
 
-  /** Selects a topic and makes it visible: unfolds its ancestors locally and leaves a focus that excludes it. */
-  revealTopic(topicId: string): void {
+  /** Selects a topic and scrolls to it. Unfolds its ancestors locally and leaves a focus that excludes it. */
+  revealTopic(topicId: string, alignment: RevealAlignment = 'nearest'): void {
     const { focusTopicId, foldOverrides } = this.state;
     const pathIds = [topicId, ...this.document.getAncestorIds(topicId)];
     this.store.setState({
@@ -110,14 +115,14 @@ export class Editor {
       selectedConnectionId: null,
       focusTopicId: focusTopicId !== null && pathIds.includes(focusTopicId) ? focusTopicId : null,
       foldOverrides: unfoldAncestors(this.document, topicId, foldOverrides),
+      revealRequest: { topicId, alignment },
     });
   }
 
   /** Reveals a topic and centres it. */
   goToTopic(topicId: string, { fitChildren = false } = {}): void {
     if (!this.document.getTopic(topicId)) return;
-    this.revealTopic(topicId);
-    this.store.setState({ centerRequest: { topicId, fitChildren } });
+    this.revealTopic(topicId, fitChildren ? 'fitChildren' : 'center');
   }
 
   /** Owners and editors fold for everyone. Viewers fold on their own device. */

@@ -9,9 +9,12 @@ export type EditorSheet =
   | { kind: 'recovered'; topicId?: string }
   | { kind: 'theme' | 'share' | 'export' | 'slides' | 'attached' };
 
-export interface CenterRequest {
+/** "nearest" scrolls as little as possible. "fitChildren" centres the topic and zooms to show its children. */
+export type RevealAlignment = 'nearest' | 'center' | 'fitChildren';
+
+export interface RevealRequest {
   topicId: string;
-  fitChildren: boolean;
+  alignment: RevealAlignment;
 }
 
 /** State of the open map that stays on this device. The content lives in the MapDocument. */
@@ -22,8 +25,8 @@ export interface EditorState {
   selectedConnectionId: string | null;
   focusTopicId: string | null;
   foldOverrides: FoldOverrides;
-  /** Asks the current view to centre this topic. The view clears it. */
-  centerRequest: CenterRequest | null;
+  /** Asks the current view to bring a topic on screen. The view clears it. */
+  revealRequest: RevealRequest | null;
   /** Set while a topic's text is being typed. */
   draft: { topicId: string; text: string } | null;
   /** Set in connect mode. */
@@ -41,7 +44,7 @@ export const INITIAL_EDITOR_STATE: EditorState = {
   selectedConnectionId: null,
   focusTopicId: null,
   foldOverrides: NO_FOLD_OVERRIDES,
-  centerRequest: null,
+  revealRequest: null,
   draft: null,
   connect: null,
   isSearching: false,

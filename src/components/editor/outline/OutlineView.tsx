@@ -7,9 +7,9 @@ import type { Direction, PeerSelection } from '@/src/lib/canvas/canvasTypes';
 import { useBranchClipboard } from '@/src/lib/editor/clipboard/useBranchClipboard';
 import { useEditor, useEditorState } from '@/src/lib/editor/editorContext';
 import { showTopicMenu } from '@/src/lib/editor/topicMenu';
-import { useCenterRequest } from '@/src/lib/editor/useCenterRequest';
 import { useDocumentScan } from '@/src/lib/editor/useDocumentScan';
 import { useEditorKeys } from '@/src/lib/editor/useEditorKeys';
+import { useRevealRequest } from '@/src/lib/editor/useRevealRequest';
 import type { MapDocument } from '@/src/lib/model/mapDocument';
 import { getOutlineRows } from '@/src/lib/model/outlineRows';
 import { ROOT_TOPIC_ID } from '@/src/lib/model/records';
@@ -51,7 +51,7 @@ export function OutlineView({
   }
   const scrollToSelection = useEffectEvent(() => scrollIntoView(selectedTopicId));
   useEffect(() => scrollToSelection(), [selectedTopicId, listHeight]);
-  useCenterRequest(({ topicId }) => scrollIntoView(topicId));
+  useRevealRequest(({ topicId }) => scrollIntoView(topicId));
 
   useEditorKeys((topicId: string, direction: Direction) => {
     if (direction === 'left') return topicId === topTopicId ? null : editor.document.getParentId(topicId);
