@@ -1,3 +1,4 @@
+import { ChangeEmitter } from './changeEmitter';
 import { applyPatch, type Patch } from './patch';
 import {
   getRecordKey,
@@ -69,7 +70,7 @@ export class MapDocument {
   };
   private readonly tree = new TopicTree();
   private readonly branchStatsCache = new Map<string, BranchStats>();
-  private readonly listeners = new Set<(change: DocumentChange) => void>();
+  private readonly changes = new ChangeEmitter<DocumentChange>();
 
   getRecord<E extends Entity>(entity: E, id: string): RecordTypes[E] | undefined {
     return this.records[entity].get(id);
@@ -167,10 +168,7 @@ export class MapDocument {
     return [...this.records.connections.values()].filter((connection) => this.isVisible(connection));
   }
 
-  subscribe = (listener: (change: DocumentChange) => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly subscribe = this.changes.subscribe;
 
   /** While a first load is in progress, topics whose parent has not arrived are hidden, not repaired. */
   setPartial(isPartial: boolean): void {
@@ -220,8 +218,7 @@ export class MapDocument {
     const parentIds = this.tree.updateTopics(movedTopics, stillRemovedIds, !this.isPartial);
     if (this.branchStatsCache.size > 0) this.invalidateBranchStats([...topicIds, ...parentIds]);
     this.revision += 1;
-    const change = { topicIds, parentIds, entities };
-    [...this.listeners].forEach((listener) => listener(change));
+    this.changes.emit({ topicIds, parentIds, entities });
   }
 
   private isVisible(record: MapRecord): boolean {

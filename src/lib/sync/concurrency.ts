@@ -9,21 +9,11 @@ export class SerialExecutor {
   }
 }
 
-export class ChangeEmitter {
-  private readonly listeners = new Set<() => void>();
-
-  subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
-
-  emit(): void {
-    [...this.listeners].forEach((listener) => listener());
-  }
-}
-
 /** Evaluates `condition` now and after every change that `subscribe` reports. */
-export function waitUntil(subscribe: ChangeEmitter['subscribe'], condition: () => boolean): Promise<void> {
+export function waitUntil(
+  subscribe: (listener: () => void) => () => void,
+  condition: () => boolean,
+): Promise<void> {
   if (condition()) return Promise.resolve();
   return new Promise((resolve) => {
     const unsubscribe = subscribe(() => {

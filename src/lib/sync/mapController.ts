@@ -1,7 +1,8 @@
+import { ChangeEmitter } from '@/src/lib/model/changeEmitter';
 import type { MapDocument } from '@/src/lib/model/mapDocument';
 import { createThumbnail } from '@/src/lib/model/thumbnail';
 
-import { ChangeEmitter, waitUntil } from './concurrency';
+import { waitUntil } from './concurrency';
 import type { EngineContext } from './engineContext';
 import { areFieldsEqual } from './equality';
 import type { MapSession, MapSessionStatus } from './mapSessionTypes';

@@ -1,8 +1,9 @@
+import { ChangeEmitter } from '@/src/lib/model/changeEmitter';
 import type { MapDocument } from '@/src/lib/model/mapDocument';
 import { DEFAULT_THEME_ID, type MapInfo } from '@/src/lib/model/mapInfo';
 import type { Patch } from '@/src/lib/model/patch';
 
-import { ChangeEmitter, SerialExecutor, waitUntil } from './concurrency';
+import { SerialExecutor, waitUntil } from './concurrency';
 import { ConnectionMonitor } from './connectionMonitor';
 import { CopyReconciler } from './copyReconciler';
 import { createEngineContext, type EngineContext } from './engineContext';
@@ -146,7 +147,7 @@ export class SyncEngine {
     }
   }
 
-  /** Wipes the local copy of a map that the user deleted or left. A map that was never sent is gone for good. */
+  /** Wipes the local copy of a map that the user deleted or left. A map that was never sent is deleted permanently. */
   async discardMap(mapId: string): Promise<void> {
     await this.started;
     this.controllers.get(mapId)?.discard();

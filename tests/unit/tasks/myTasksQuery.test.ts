@@ -1,8 +1,8 @@
 import { QueryClient } from '@tanstack/react-query';
 
 import { callFunction } from '@/src/lib/firebase/callFunction';
+import { ChangeEmitter } from '@/src/lib/model/changeEmitter';
 import { addTask, removeTask, setTaskDone } from '@/src/lib/model/commands/tasks';
-import { ChangeEmitter } from '@/src/lib/sync/concurrency';
 import { getMyTasksQueryOptions, subscribeToLocalTaskChanges } from '@/src/lib/tasks/myTasksQuery';
 import { createTestDocument } from '@/tests/support/branchData';
 
