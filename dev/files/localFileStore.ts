@@ -28,7 +28,7 @@ export function createLocalFileStore(): FileStore {
       try {
         return await server.getUrl(path);
       } catch (error) {
-        // The device's copy covers for an unreachable server, never for a refusal.
+        // The device's copy is the fallback for an unreachable server, never for a refusal.
         if (!(error instanceof ConnectionError)) throw error;
         const deviceUri = await openFileStorage(requireUser().uid).getUri(encodeURIComponent(path));
         if (!deviceUri) throw error;

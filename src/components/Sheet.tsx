@@ -110,8 +110,8 @@ export function Sheet({
   // React Native's Keyboard.dismiss blurs only a TextInput, and the note's rich-text input is not one.
   useEffect(() => () => void KeyboardController.dismiss(), []);
 
-  const hasRoomForHeader = window.height - keyboardHeight >= MIN_HEIGHT_WITH_HEADER;
-  const topInset = insets.top + (hasRoomForHeader ? SCREEN_HEADER_HEIGHT : spacing.sm);
+  const isScreenHeaderVisible = window.height - keyboardHeight >= MIN_HEIGHT_WITH_HEADER;
+  const topInset = insets.top + (isScreenHeaderVisible ? SCREEN_HEADER_HEIGHT : spacing.sm);
   const bottomInset = keyboardHeight > 0 ? 0 : insets.bottom;
   const marginHorizontal = Math.max(0, (window.width - sizes.maxContentWidth) / 2);
   const isFullSize = size === 'full';
@@ -133,7 +133,7 @@ export function Sheet({
           snapPoints={isFullSize ? FULL_SNAP_POINTS : undefined}
           enableDynamicSizing={!isFullSize}
           maxDynamicContentSize={
-            showsPreview && hasRoomForHeader ? window.height * PREVIEW_SHEET_HEIGHT_FRACTION : undefined
+            showsPreview && isScreenHeaderVisible ? window.height * PREVIEW_SHEET_HEIGHT_FRACTION : undefined
           }
           enablePanDownToClose
           // Over-drag adds padding below the sheet, which lets a browser scroll the header out of view.

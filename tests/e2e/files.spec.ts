@@ -110,7 +110,7 @@ test('a file picked offline survives a restart, opens, and uploads on reconnect'
   await expectStoredAttachments(admin, seeded.mapId, [{ status: 'ready' }]);
 });
 
-test('an upload cut off by closing the app finishes after a restart', async ({
+test('an upload interrupted by closing the app finishes after a restart', async ({
   admin,
   seeded,
   openFilesTab,

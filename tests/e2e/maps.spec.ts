@@ -36,7 +36,7 @@ test('My Maps sorts by recent edits, or by title when chosen', async ({ admin, o
   await expect.poll(() => getListedTitles(page)).toEqual(['agenda', 'Budget', 'Clients']);
 });
 
-test('the owner deletes a map by swiping, and Undo brings it back', async ({ admin, openApp }) => {
+test('the owner deletes a map by swiping, and Undo restores it', async ({ admin, openApp }) => {
   const owner = await seedAccount(admin);
   await seedTitledMaps(admin.db, owner, ['Budget']);
   const page = await openApp(owner);
@@ -163,7 +163,7 @@ test('restoring at the limit opens Plans, and finishes after the upgrade', async
   expect(await listOwnedTitles(admin.db, owner)).toEqual(['A', 'B', 'C', 'Old']);
 });
 
-test('a map in the Trash can be deleted for good', async ({ admin, openApp }) => {
+test('a map in the Trash can be deleted permanently', async ({ admin, openApp }) => {
   const owner = await seedAccount(admin);
   const [mapId] = await seedTitledMaps(admin.db, owner, ['Old']);
   await callBackend(admin, owner, 'deleteMap', { mapId });

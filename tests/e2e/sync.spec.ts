@@ -65,7 +65,7 @@ test('Acceptance 6: offline topics also survive a restart before reconnecting', 
   await expectServerOutline(admin, mapId, LINES_WITH_NEW_TOPICS);
 });
 
-test('a replay that is cut off keeps both versions of a note and adds each topic once', async ({
+test('an interrupted replay keeps both versions of a note and adds each topic once', async ({
   admin,
   openApp,
 }) => {
@@ -184,7 +184,7 @@ test('a full disk is reported at once, and the edit still syncs', async ({
   await closeFullStoragePage(page, consoleErrors);
 });
 
-test('a map made offline and refused for the limit waits under Recovered until there is room', async ({
+test('a map made offline and refused for the limit waits under Recovered until it is within the limit', async ({
   admin,
   openApp,
 }) => {

@@ -159,7 +159,7 @@ describe('deleteMap', () => {
 });
 
 describe('restoreMap', () => {
-  test('brings back the members with their roles on day 29', async () => {
+  test('restores the members with their roles on day 29', async () => {
     const { mapId, owner, editor, viewer } = await seedSharedMap();
     await callFunction('deleteMap', owner, { mapId });
     clock.advance(29 * millisecondsInDay);
@@ -182,7 +182,7 @@ describe('restoreMap', () => {
     await expect(callFunction('getPublicMap', null, { slug })).rejects.toMatchObject({ code: 'not-found' });
   });
 
-  test('does not bring back a removed member', async () => {
+  test('does not restore a removed member', async () => {
     const { mapId, owner, editor } = await seedSharedMap();
     await callFunction('removeMember', owner, { mapId, userId: editor.userId });
     await callFunction('deleteMap', owner, { mapId });
@@ -190,7 +190,7 @@ describe('restoreMap', () => {
     expect((await readDocument(`maps/${mapId}`)).memberIds).not.toContain(editor.userId);
   });
 
-  test('does not bring back a member whose account was deleted', async () => {
+  test('does not restore a member whose account was deleted', async () => {
     const { mapId, owner, editor } = await seedSharedMap();
     await callFunction('deleteMap', owner, { mapId });
     await db.doc(`users/${editor.userId}`).delete();

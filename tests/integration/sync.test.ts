@@ -106,7 +106,7 @@ test.each([
     'types into a missing document',
     { ...updateRecordPatch('topics', 'missing', { text: 'b' }), replacedText: { text: 'a' } },
   ],
-])('an op that %s is set aside alone', async (_description, refusedPatch) => {
+])('an op that %s is the only one moved to Recovered', async (_description, refusedPatch) => {
   const { mapId, engine, session } = await loadSeededMap();
   session.submit([
     updateRecordPatch('topics', 'root', { icon: 'star' }),

@@ -139,7 +139,7 @@ test('a task change that the server refuses', async ({ admin, openApp }) => {
   const { sam, getTopicPath, demoteJo } = await seedLaunchMap(admin);
   const page = await openTopic(openApp, sam, getTopicPath('User interviews'));
   await openDetailsTab(page, 'Task');
-  // Jo stops being an editor while the assignment is on its way.
+  // Jo stops being an editor while the assignment is in flight.
   await page.route(/documents:commit/, (route) => demoteJo().then(() => route.continue()), { times: 1 });
   await page.getByRole('radio', { name: 'Jo Okafor' }).tap();
   await expect(page.getByText('Some changes could not be saved').first()).toBeVisible();

@@ -170,7 +170,7 @@ const ACTIONS = expandWeights([
   [3, changeRole],
 ]);
 
-/** One client does one random thing. A client that crashed or left the map comes back instead. */
+/** Runs a random action on a random client. A client that crashed or closed the map reopens it instead. */
 export async function runRandomAction(simulation) {
   const { clients, random, mapId } = simulation;
   const client = random.pickItem(clients);

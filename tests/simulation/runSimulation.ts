@@ -110,7 +110,7 @@ async function waitUntilConverged(simulation, { pollIntervalMs, convergenceTimeo
   }
 }
 
-/** What Recovered lists: the stored edits, and the maps that wait for room in the plan. */
+/** What Recovered lists: the stored edits, and the maps that are over the plan's limit. */
 function listRecoveredChanges(clients) {
   const devices = [...new Set(clients.map(({ device }) => device))];
   const rows = devices.flatMap((device) =>

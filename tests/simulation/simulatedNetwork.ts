@@ -24,7 +24,7 @@ export const NO_FAULTS = {
   isStreamHung: false,
 };
 
-/** Sits between one app process and a SyncServer, and adds latency, outages, lost replies and stalls. */
+/** A proxy between one app process and a SyncServer that adds latency, outages, lost replies and stalls. */
 export class SimulatedNetwork {
   readonly server;
   private readonly subscriptions = new Set<{ resume: () => void; suspend: () => void }>();

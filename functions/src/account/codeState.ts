@@ -66,7 +66,7 @@ export function addCode(storedState: CodeState, hash: string, now: number): Code
   };
 }
 
-/** Reverts the addCode call made at `sentAt`, so that undelivered mail uses up no limit. */
+/** Reverts the addCode call made at `sentAt`, so that undelivered mail counts toward no limit. */
 export function removeCode(state: CodeState, sentAt: number): CodeState {
   return {
     ...state,

@@ -65,7 +65,7 @@ export async function sendCode(
   }
 }
 
-/** Uses up `code` and runs `applyVerified` in one transaction, so that either both happen or neither. */
+/** Consumes `code` and runs `applyVerified` in one transaction, so that either both happen or neither. */
 export async function redeemCode<Result>(
   context: ServerContext,
   { email, purpose }: CodeScope,

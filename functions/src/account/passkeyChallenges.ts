@@ -40,7 +40,7 @@ export async function storeChallenge(
   await getChallengeRef(context, challenge).create({ userId, expiresAt });
 }
 
-/** Uses up `challenge`, whatever the outcome, and returns the result of `verify` if it succeeded. */
+/** Consumes `challenge`, whatever the outcome, and returns the result of `verify` if it succeeded. */
 export async function redeemChallenge<Result extends { verified: boolean }>(
   context: ServerContext,
   challenge: string,

@@ -51,7 +51,7 @@ async function deleteAuthUser(auth: Auth, userId: string): Promise<void> {
   }
 }
 
-/** Every step is idempotent and the user document goes last, so the next run finishes a failed one. */
+/** Every step is idempotent and the user document is deleted last, so the next run finishes a failed one. */
 async function purgeAccount(context: ServerContext, userId: string, email: string): Promise<void> {
   const { db, auth } = context;
   const userRef = getUserRef(db, userId);

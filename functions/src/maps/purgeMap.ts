@@ -9,7 +9,7 @@ import { forEachDocument } from '../shared/forEachDocument';
 import { getMapRef } from '../shared/maps';
 import { requireOwnedMap, suspendMapAccess } from './deleteMap';
 
-/** Removes a live or deleted map with its files. The map document goes last, so a failed run can be repeated. */
+/** Removes a live or deleted map with its files. Its document is deleted last, so a failed run can be retried. */
 export async function purgeMap({ db, fileRemover }: ServerContext, mapId: string): Promise<void> {
   const mapRef = getMapRef(db, mapId);
   await db.runTransaction(async (transaction) => {

@@ -108,7 +108,7 @@ export async function resendInvitation(
   await sendInvitationMail(context, caller, invitation, map.title);
 }
 
-/** Refuses a missing invitation, because it may just have been accepted and the owner must not think it is gone. */
+/** Refuses a missing invitation, because it may have been accepted, in which case access is not revoked. */
 export function cancelInvitation(
   { db }: ServerContext,
   caller: Caller,

@@ -9,7 +9,7 @@ import { LogoMark } from '../LogoMark';
 import { Screen } from '../Screen';
 
 const WATERMARK_SIZE = 500;
-/** On a shorter window the form needs the room above the keyboard. */
+/** On a shorter window the form needs the space above the keyboard. */
 const TALL_WINDOW_HEIGHT = 760;
 
 export function Watermark(): ReactElement {

@@ -17,7 +17,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: sizes.maxContentWidth * 1.3,
     alignSelf: 'center',
-    // One row where there is room, as in landscape, and otherwise two.
+    // One row where the width allows, as in landscape, and otherwise two.
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -117,7 +117,7 @@ export function MyMapsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // With large text the label wraps, which leaves room for the screen's title.
+  // With large text the label wraps, which leaves width for the screen's title.
   newMapButton: { maxWidth: 134 },
   listHeader: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
   noResults: { paddingHorizontal: spacing.gutter },

@@ -19,7 +19,7 @@ interface DialogFrameProps {
   children: ReactNode;
 }
 
-/** The scrim ignores taps, so that a stray one cannot discard typed text. */
+/** The scrim ignores taps, so that an accidental one cannot discard typed text. */
 export function DialogFrame({
   title,
   confirmLabel,

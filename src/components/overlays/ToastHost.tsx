@@ -13,7 +13,7 @@ import { Icon } from '../Icon';
 
 const SHORT_DURATION_MS = 3_000;
 const LONG_DURATION_MS = 6_000;
-/** Toasts sit below the header, where neither the keyboard nor a toolbar covers them. */
+/** Toasts are positioned below the header, where neither the keyboard nor a toolbar covers them. */
 const TOP_OFFSET = 64;
 
 export function ToastHost(): ReactElement | null {

@@ -21,7 +21,7 @@ export async function requestCode(
   try {
     await callFunction(endpoint, { email });
   } catch (error) {
-    // A code is already on its way in that case, so the user can go on to enter it.
+    // "resend-too-soon" means that a code was just sent, so the user can enter that one.
     if (getFailureReason(error) !== 'resend-too-soon') throw error;
   }
   return { email, sentAt: Date.now() };

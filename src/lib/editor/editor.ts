@@ -76,7 +76,7 @@ export class Editor {
     return !this.document.isPartial;
   }
 
-  /** Offers to undo the last command, until another edit takes its place on the stack. */
+  /** Offers to undo the last command, until the undo stack changes. */
   showUndoToast(message: string): void {
     showToast(message, { action: { label: 'Undo', onPress: this.undo } });
     this.undoToast = useToastStore.getState().toast;

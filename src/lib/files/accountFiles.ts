@@ -68,7 +68,7 @@ export class AccountFiles {
   }
 }
 
-/** Removes the bytes. The cache's index and the upload jobs go with the account's AsyncStorage keys. */
+/** Removes the bytes. The cache's index and the upload jobs are removed with the account's AsyncStorage keys. */
 export async function clearAccountFiles(userId: string): Promise<void> {
   await openFileStorage(userId).clear();
   clearTemporaryFiles();

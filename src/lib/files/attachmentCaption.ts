@@ -16,7 +16,7 @@ export function getAttachmentCaption({ status, sizeBytes }: Attachment, context:
   const uploaderSuffix = uploaderName ? ` · ${uploaderName}` : '';
   if (status === 'ready') return size + uploaderSuffix;
   if (status === 'failed') return isLocalUpload ? 'Upload failed' : `Upload failed${uploaderSuffix}`;
-  // The other device may have closed the app, so "uploading" would be a guess.
+  // The other device may have closed the app, so "uploading" can be stale.
   if (!isLocalUpload) return `Not uploaded yet${uploaderSuffix}`;
   if (status === 'uploading') return `Uploading · ${formatTransferProgress(sentBytes, sizeBytes)}`;
   return isOffline ? "Uploads when you're online" : `Waiting to upload · ${size}`;

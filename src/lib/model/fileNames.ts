@@ -1,6 +1,6 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-/** File systems allow 255 bytes, which leaves room for an extension and a " (2)" suffix. */
+/** File systems allow 255 bytes, and the rest is reserved for an extension and a " (2)" suffix. */
 const MAX_STEM_BYTES = 230;
 const FALLBACK_STEM = 'Untitled';
 /** Separators, control characters, what Windows and FAT reject, and overrides that disguise an extension. */

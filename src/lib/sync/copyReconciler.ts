@@ -10,7 +10,7 @@ const RECENT_MAP_COUNT = 5;
 /** Matches the local copies to the user's list of maps: refreshes recent maps and wipes lost ones. */
 export class CopyReconciler {
   private maps: readonly MapInfo[] | undefined;
-  /** Keeps a map that does not fit on the disk from being downloaded over and over. */
+  /** Keeps a map that does not fit on the disk from being downloaded repeatedly. */
   private readonly refreshedVersions = new Map<string, number>();
   private readonly runs = new SerialExecutor();
 

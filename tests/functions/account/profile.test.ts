@@ -66,7 +66,7 @@ describe('changing the address', () => {
     expect(await signInWithCode(server, account.email)).not.toBe(account.userId);
   });
 
-  test('tells the old address', async () => {
+  test('notifies the old address', async () => {
     await changeEmail(newEmail);
     expect(sentMail).toMatchObject([
       { to: newEmail },

@@ -19,7 +19,7 @@ test('a role change reaches both the membership and the map', async () => {
   expect((await map.readMap()).roles[map.viewer.userId]).toBe('editor');
 });
 
-test('a role change does not bring back a removed member', async () => {
+test('a role change does not reactivate a removed member', async () => {
   const { userId } = map.viewer;
   await map.callAsOwner('removeMember', { userId });
   await expect(map.callAsOwner('changeRole', { userId, role: 'editor' })).rejects.toMatchObject({

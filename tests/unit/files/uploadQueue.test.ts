@@ -192,7 +192,7 @@ describe('offline', () => {
     expect(getStatus()).toBe('pending');
   });
 
-  test('an upload cut off by closing the app does not stay uploading', async () => {
+  test('an upload interrupted by closing the app does not stay uploading', async () => {
     await attachFile();
     queue.stop();
     await session.updateStatus({ isOffline: true });

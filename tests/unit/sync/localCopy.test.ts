@@ -208,7 +208,7 @@ describe('the stored copy', () => {
     expect(getOutlineLines(owner.document)).toEqual(['Plan', '  B']);
   });
 
-  test.each(['/copies/', '/queues/'])('sets an unreadable row under %s aside', async (keyPart) => {
+  test.each(['/copies/', '/queues/'])('quarantines an unreadable row under %s', async (keyPart) => {
     const sync = await createSyncFixture();
     const owner = await sync.launchOfflineClient('owner');
     addChild(owner, 'C');

@@ -212,7 +212,7 @@ describe('a new map that the server refuses for the limit', () => {
     });
   });
 
-  test('is created with its content once there is room', async () => {
+  test('is created with its content once the map limit allows it', async () => {
     sync.backend.mapLimit = 1;
     editor.engine.reconcileMaps([]);
     await sync.runUntilIdle();
@@ -220,7 +220,7 @@ describe('a new map that the server refuses for the limit', () => {
     expect(editor.engine.getSummary().recoveredCount).toBe(0);
   });
 
-  test('is created when room appears while a refusal is still on its way', async () => {
+  test('is created when the limit is raised while a refusal is still in flight', async () => {
     editor.faults.maxLatencyMs = 1;
     editor.engine.retryOverLimitMaps();
     await sync.backend.clock.advance(1);

@@ -5,7 +5,7 @@ import type { MapLayout } from '@/src/lib/model/layout/mapLayout';
 import type { MapDocument } from '@/src/lib/model/mapDocument';
 import { ROOT_TOPIC_ID } from '@/src/lib/model/records';
 
-/** Room for the hidden count beside a folded topic, in map units. */
+/** Width reserved for the hidden count beside a folded topic, in map units. */
 const HIDDEN_COUNT_WIDTH = 44;
 
 function getBranchHeight(node: LayoutNode): number {

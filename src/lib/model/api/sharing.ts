@@ -11,7 +11,7 @@ export type SharingRefusalReason =
 const invitationRequestSchema = mapRequestSchema.extend({ email: emailSchema });
 const memberRequestSchema = mapRequestSchema.extend({ userId: documentIdSchema });
 
-/** After "mail-failed" the invitation exists, but nobody has been told. */
+/** After "mail-failed" the invitation exists, but no mail was sent. */
 const inviteOutcomeSchema = z.enum(['sent', 'mail-failed', 'already-invited', 'already-member']);
 export type InviteOutcome = z.output<typeof inviteOutcomeSchema>;
 

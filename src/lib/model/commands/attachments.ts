@@ -41,7 +41,7 @@ export function addAttachment(
   if (attachment.fileName.length > MAX_FILE_NAME_LENGTH) return ATTACHMENT_REFUSALS.nameTooLong;
   const liveIds = document.getAttachments(topic.id).map(({ id }) => id);
   if (liveIds.length >= LIMITS.filesPerTopic) return ATTACHMENT_REFUSALS.tooMany;
-  // An id whose record never reached the server would otherwise count toward the limit for good.
+  // An id whose record never reached the server would otherwise count toward the limit permanently.
   const isListFull = topic.attachmentIds.length >= LIMITS.filesPerTopic;
   const staleIds = isListFull ? topic.attachmentIds.filter((id) => !liveIds.includes(id)) : [];
   return acceptCommand([

@@ -25,7 +25,7 @@ export function findDeletedTexts(document: MapDocument): DeletedText[] {
   return [...textsByTopicId.values()];
 }
 
-/** A deletion stands, so its text comes back as a new topic: under the same parent, or else under the root. */
+/** The deletion is kept, so the text is restored as a new topic: under the same parent, or else under the root. */
 export function addReplacementTopic(
   document: MapDocument,
   deletedTopicId: string,

@@ -46,7 +46,7 @@ function readTask(topic: XmindTopic, markerIds: string[], changes: ChangeLog): B
   };
 }
 
-/** Includes the titles of boundaries and of the sheet, which have no other place in a map. */
+/** Includes the titles of boundaries and of the sheet, for which a map has no field. */
 function readLabels(topic: XmindTopic, sheetTitle: string): string[] {
   const boundaryTitles = topic.boundaries?.map(({ title }) => title ?? '') ?? [];
   const isSheetNamed = sheetTitle !== topic.title && !DEFAULT_SHEET_TITLE.test(sheetTitle);

@@ -6,7 +6,7 @@ import { LIMITS } from '@/constants/limits';
 import type { ChangeLog } from './importChanges';
 import { ImportError } from './importError';
 
-/** Xmind nests three elements for each level of topics. The rest is room for the markup of a note. */
+/** Xmind nests three elements for each level of topics. The rest allows for the markup of a note. */
 const MAX_ELEMENT_DEPTH = LIMITS.topicDepth * 4;
 const MAX_ELEMENT_COUNT = LIMITS.topicsPerMap * 50;
 const TOPIC_ELEMENT_NAMES = new Set(['node', 'outline', 'topic']);
@@ -25,7 +25,7 @@ export class XmlElement {
     private readonly contentStartIndex: number,
   ) {}
 
-  /** The content as it stands in the file. */
+  /** The element's content as unparsed source text. */
   get innerMarkup(): string {
     return this.source.slice(this.contentStartIndex, this.contentEndIndex);
   }

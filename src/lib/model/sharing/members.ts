@@ -4,7 +4,7 @@ import { ROLES, type Member, type Role } from '../mapInfo';
 
 export const ROLE_LABELS: Record<Role, string> = { owner: 'Owner', editor: 'Editor', viewer: 'Viewer' };
 
-/** A new account joins before it has a name, and goes by its address until then. */
+/** A new account joins before it has a name, so `displayName` falls back to its address. */
 export const memberSchema = z
   .object({
     userId: z.string(),

@@ -9,7 +9,7 @@ import { getFieldValue, type FieldValues, type RecordDelta, type UndoStep } from
 
 export interface StepInverse {
   patches: Patch[];
-  /** True when part of the step stays in place because a teammate changed it afterwards. */
+  /** True when part of the step is not reverted because a teammate changed it afterwards. */
   hasConflicts: boolean;
 }
 

@@ -118,7 +118,7 @@ export class QueueSender {
   private async sendBatch(writerId: string): Promise<void> {
     const batch = selectBatch(this.queue.waitingOps, this.maxBatchSize);
     this.queue.markSent(batch.ops);
-    // On a full disk the ops are sent anyway, since the server is then the only place to keep them.
+    // On a full disk the ops are sent anyway, since the server is then their only durable storage.
     await this.context.writeBuffer.flush();
     try {
       await this.commitBatch(writerId, batch);

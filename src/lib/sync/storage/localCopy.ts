@@ -93,7 +93,7 @@ export class LocalCopy {
     if (this.isOutOfSpace) await copies.removeCopy(this.mapId);
   }
 
-  /** The header goes last, so that a stored watermark is never ahead of its records. */
+  /** The header is written last, so that a stored watermark is never ahead of its records. */
   private async writeBucketsAndHeader(generation: string, bucketRows: SerializedRow[]): Promise<void> {
     const header: CopyHeader = { generation, bucketCount: this.records.bucketCount, state: this.state };
     const headerRow = serializeRow(getHeaderKey(this.mapId), header);
