@@ -1,5 +1,3 @@
-import fc from 'fast-check';
-
 import { formatFileSize, formatTransferProgress } from '@/src/lib/model/fileSize';
 
 test.each([
