@@ -20,7 +20,7 @@ setLogLevel('silent');
 const EMULATOR_SETTINGS = {
   faults: { ...FAULTS, maxLatencyMs: 10, stallRate: 0 },
   minCommitsPerStep: 0.25,
-  stepDelaysMs: [0, 3, 20, 60, 150],
+  stepDelaysMs: [0, 3, 20, 60, 150, 500],
   pollIntervalMs: 500,
   // Includes the renewal that delivers a slow commit after a listener overflowed.
   convergenceTimeoutMs: WATERMARK_MARGIN_MS + 90_000,
