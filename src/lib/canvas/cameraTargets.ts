@@ -16,6 +16,7 @@ import type { CameraState } from './canvasTypes';
 
 const MIN_LEGIBLE_SCALE = 0.8;
 const MAX_FIT_SCALE = 1.25;
+const MIN_SLIDE_SCALE = 0.5;
 const MAX_SLIDE_SCALE = 2;
 
 /**
@@ -60,12 +61,13 @@ export function getTopicCamera(placed: PlacedTopic, preferredScale: number, view
   return getCenteredCamera(placed, clampScale(scale), viewport);
 }
 
-/** Centres a topic, with its children in view if they fit at a legible scale. */
+/** Centres a topic, with its children in view if they fit at MIN_SLIDE_SCALE or more. */
 export function getSlideCamera(placed: PlacedTopic, viewport: Viewport): CameraState {
   const bounds = placed.node.children.reduce(
     (rect, child) => uniteRects(rect, getFrameRect(placeChild(placed, child))),
     getFrameRect(placed),
   );
   const fitScale = getFitScale(getSizeAround(placed, bounds), viewport);
-  return getTopicCamera(placed, Math.min(MAX_SLIDE_SCALE, fitScale), viewport);
+  if (fitScale < MIN_SLIDE_SCALE) return getTopicCamera(placed, MIN_LEGIBLE_SCALE, viewport);
+  return getCenteredCamera(placed, Math.min(MAX_SLIDE_SCALE, fitScale), viewport);
 }

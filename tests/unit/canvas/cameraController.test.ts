@@ -76,3 +76,26 @@ describe('when a sheet opens', () => {
     expect(openSheet('Product').startAnimation).not.toHaveBeenCalled();
   });
 });
+
+describe('a slide', () => {
+  function showSlide(childFields) {
+    const { store, controller } = createController({ 'User interviews': childFields });
+    controller.centerTopic('Research', { fitChildren: true });
+    return store;
+  }
+
+  test('zooms out until a long child is on screen', () => {
+    const text = 'Interviews with twelve early customers';
+    const store = showSlide({ text });
+    const { width } = store.layout.getPlacedTopic(text);
+    for (const offsetX of [-width / 2, width / 2]) {
+      const edge = getScreenPoint(store, text, { x: offsetX, y: 0 });
+      expect(edge.x).toBeGreaterThan(0);
+      expect(edge.x).toBeLessThan(PHONE_VIEWPORT.width);
+    }
+  });
+
+  test('stays legible when a child is too far away to fit', () => {
+    expect(showSlide({ x: 9_000, y: 0 }).camera.scale).toBe(0.8);
+  });
+});
