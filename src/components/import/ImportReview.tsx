@@ -1,9 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { colors, spacing } from '@/constants/tokens';
+import { spacing } from '@/constants/tokens';
 import type { ImportPreview } from '@/src/lib/import/loadImportPreview';
 import { useCreateMap } from '@/src/lib/maps/useCreateMap';
 import type { BranchData } from '@/src/lib/model/branchData';
@@ -13,6 +12,7 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { ListRow } from '../ListRow';
+import { ScreenFooter } from '../ScreenFooter';
 import { ImportSummary } from './ImportSummary';
 import { PreviewCanvas } from './PreviewCanvas';
 
@@ -37,7 +37,6 @@ interface ImportReviewProps {
 /** What the file will become, above the button that creates the map. */
 export function ImportReview({ fileName, preview }: ImportReviewProps): ReactElement {
   const { title, content, changes, document } = preview;
-  const safeArea = useSafeAreaInsets();
   const createMap = useCreateMap();
   const creation = useMutation({ mutationFn: () => createMap({ title, content }) });
   return (
@@ -53,19 +52,13 @@ export function ImportReview({ fileName, preview }: ImportReviewProps): ReactEle
         </Card>
         <ImportSummary changes={changes} />
       </ScrollView>
-      <View style={[styles.footer, { paddingBottom: safeArea.bottom + spacing.md }]}>
+      <ScreenFooter>
         <Button label="Import map" busy={creation.isPending} onPress={creation.mutate} />
-      </View>
+      </ScreenFooter>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: spacing.gutter, padding: spacing.gutter, paddingTop: spacing.sm },
-  footer: {
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.md,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderColor: colors.border,
-  },
 });

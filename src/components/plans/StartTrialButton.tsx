@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { spacing } from '@/constants/tokens';
 import { formatCount } from '@/src/lib/model/text';
 import { useStartTrial } from '@/src/lib/plans/useStartTrial';
 
@@ -19,6 +21,12 @@ export function StartTrialButton({
       size={size}
       busy={isPending}
       onPress={startTrial}
+      style={styles.button}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // With the default padding, the label wraps in a 320-point window.
+  button: { paddingHorizontal: spacing.sm },
+});
