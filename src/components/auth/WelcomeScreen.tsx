@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/constants/tokens';
 import { useSignInProgress } from '@/src/lib/account/signInProgress';
+import { useIsWindowShort } from '@/src/lib/device/windowSize';
 
 import { AppText, COMPACT_MAX_FONT_SCALE } from '../AppText';
 import { Button } from '../Button';
@@ -15,8 +16,6 @@ import { Watermark } from './AuthPage';
 import { PasskeyButton } from './PasskeyButton';
 import { WelcomeIllustration } from './WelcomeIllustration';
 
-/** On a shorter window the illustration would push the buttons out of view. */
-const MIN_ILLUSTRATED_HEIGHT = 660;
 const INVITATION_PATHNAME = '/invite/[id]';
 const LEGAL_LINKS = [
   { label: 'Terms', href: '/legal/terms' },
@@ -57,7 +56,7 @@ function LegalLinks(): ReactElement {
 }
 
 export function WelcomeScreen(): ReactElement {
-  const { height } = useWindowDimensions();
+  const isWindowShort = useIsWindowShort();
   return (
     <Screen kind="plain" background={<Watermark />}>
       <View style={styles.brand}>
@@ -69,7 +68,7 @@ export function WelcomeScreen(): ReactElement {
       <View style={styles.introduction}>
         <Headline text={'Grow ideas\ntogether.'} accentSuffix="together." />
         <WelcomeMessage />
-        {height >= MIN_ILLUSTRATED_HEIGHT && <WelcomeIllustration />}
+        {!isWindowShort && <WelcomeIllustration />}
       </View>
       <View style={styles.actions}>
         <Button label="Continue with e-mail" onPress={() => router.push('/email')} />

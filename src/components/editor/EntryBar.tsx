@@ -5,6 +5,7 @@ import { colors, radii, sizes, spacing } from '@/constants/tokens';
 import { useBackHandler } from '@/src/lib/device/backHandler';
 import { getEntryKeyProps, KEEP_FOCUS_PROPS } from '@/src/lib/device/continuousEntry';
 import type { KeyPress } from '@/src/lib/device/keyPress';
+import { useIsWindowNarrow } from '@/src/lib/device/windowSize';
 import { handleEntryChange } from '@/src/lib/editor/clipboard/pasteOutline';
 import { useEditor, useEditorState } from '@/src/lib/editor/editorContext';
 import { useIsDialogOpen } from '@/src/lib/overlays/dialogs';
@@ -14,8 +15,15 @@ import { Chip } from '../Chip';
 import { BareTextInput } from '../TextField';
 import { DockedPanel } from './DockedPanel';
 
+const ENTRY_ACTIONS = [
+  { label: 'Child', icon: 'git-branch-outline', continuation: 'child' },
+  { label: 'Sibling', icon: 'add', continuation: 'sibling' },
+  { label: 'Outdent', icon: 'return-up-back-outline', continuation: 'outdent' },
+] as const;
+
 const EntryActions = memo(function EntryActions(): ReactElement {
   const { textEntry } = useEditor();
+  const isWindowNarrow = useIsWindowNarrow();
   return (
     <View {...KEEP_FOCUS_PROPS} style={styles.actions}>
       <ScrollView
@@ -24,13 +32,14 @@ const EntryActions = memo(function EntryActions(): ReactElement {
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.chips}
       >
-        <Chip label="Child" icon="git-branch-outline" onPress={() => textEntry.continueEntry('child')} />
-        <Chip label="Sibling" icon="add" onPress={() => textEntry.continueEntry('sibling')} />
-        <Chip
-          label="Outdent"
-          icon="return-up-back-outline"
-          onPress={() => textEntry.continueEntry('outdent')}
-        />
+        {ENTRY_ACTIONS.map(({ label, icon, continuation }) => (
+          <Chip
+            key={label}
+            label={label}
+            icon={isWindowNarrow ? undefined : icon}
+            onPress={() => textEntry.continueEntry(continuation)}
+          />
+        ))}
       </ScrollView>
       <Button
         label="Done"

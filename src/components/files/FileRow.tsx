@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '@/constants/tokens';
+import { useIsWindowNarrow } from '@/src/lib/device/windowSize';
 import { useCanEdit, useEditor, useSessionStatus } from '@/src/lib/editor/editorContext';
 import { getAttachmentCaption } from '@/src/lib/files/attachmentCaption';
 import { getFileKey, getFileRef } from '@/src/lib/files/fileRef';
@@ -34,10 +35,13 @@ export function FileRow({ attachment, uploaderName }: FileRowProps): ReactElemen
   const isLocalUpload = useUploadState(({ jobStates }) => jobStates.has(fileKey));
   const sentBytes = useUploadState(({ progress }) => (progress?.key === fileKey ? progress.sentBytes : 0));
   const { isLoading, runAction } = useAttachmentActions(editor.mapId, attachment);
+  const isWindowNarrow = useIsWindowNarrow();
 
   const canOpen = isLocalUpload || (status === 'ready' && fileStore !== undefined);
   const canRetry = canEdit && isLocalUpload && status === 'failed';
   const canCancel = canEdit && isLocalUpload && (status === 'pending' || status === 'uploading');
+  // In a narrow window, the thumbnail and Retry together leave no width for `fileName`.
+  const showsThumbnail = !(canRetry && isWindowNarrow);
 
   function retryUpload(): void {
     editor.session.submit([updateRecordPatch('attachments', id, { status: 'pending' })]);
@@ -65,7 +69,7 @@ export function FileRow({ attachment, uploaderName }: FileRowProps): ReactElemen
       title={fileName}
       caption={getAttachmentCaption(attachment, { uploaderName, isLocalUpload, sentBytes, isOffline })}
       captionTone={status === 'failed' ? 'danger' : 'secondary'}
-      leading={<FileThumbnail mapId={editor.mapId} attachment={attachment} />}
+      leading={showsThumbnail && <FileThumbnail mapId={editor.mapId} attachment={attachment} />}
       trailing={isLoading && <ActivityIndicator aria-label="Downloading" color={colors.accent} />}
       onPress={canOpen ? () => runAction('open') : undefined}
       action={

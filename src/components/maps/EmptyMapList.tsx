@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useIsWindowShort } from '@/src/lib/device/windowSize';
+
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { LogoMark } from '../LogoMark';
@@ -24,10 +26,11 @@ interface EmptyMapListProps {
 }
 
 export function EmptyMapList({ isUnreachable, onCreate }: EmptyMapListProps): ReactElement {
+  const isWindowShort = useIsWindowShort();
   return (
     <EmptyState
       {...(isUnreachable ? UNREACHABLE_TEXTS : EMPTY_TEXTS)}
-      illustration={<LogoMark size={56} />}
+      illustration={!isWindowShort && <LogoMark size={56} />}
       action={{ label: 'Create', onPress: onCreate }}
     >
       <Button

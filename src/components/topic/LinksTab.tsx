@@ -9,6 +9,7 @@ import { EmptyState } from '@/src/components/EmptyState';
 import { IconButton } from '@/src/components/IconButton';
 import { AddRow, IconTile, ListRow } from '@/src/components/ListRow';
 import { copyLink } from '@/src/lib/copyText';
+import { useIsWindowNarrow } from '@/src/lib/device/windowSize';
 import { useCanEdit, useDocumentValue, useEditor } from '@/src/lib/editor/editorContext';
 import { TOO_MANY_LINKS } from '@/src/lib/model/commands/links';
 import { describeLink } from '@/src/lib/model/links';
@@ -28,6 +29,7 @@ const LINK_TILES = {
 function LinkRow({ topicId, link }: { topicId: string; link: string }): ReactElement {
   const editor = useEditor();
   const { kind, title, caption } = describeLink(link);
+  const isWindowNarrow = useIsWindowNarrow();
 
   function showLinkMenu(): void {
     showMenu({
@@ -55,7 +57,7 @@ function LinkRow({ topicId, link }: { topicId: string; link: string }): ReactEle
       role="link"
       title={title}
       caption={caption}
-      leading={<IconTile {...LINK_TILES[kind]} />}
+      leading={!isWindowNarrow && <IconTile {...LINK_TILES[kind]} />}
       onPress={() => openLink(link)}
       onLongPress={showLinkMenu}
       action={
