@@ -23,6 +23,8 @@ export const PREVIEW_SHEET_HEIGHT_FRACTION = 0.55;
 const FULL_SNAP_POINTS = ['100%'];
 /** In shorter windows the sheet also covers the screen's header. */
 const MIN_HEIGHT_WITH_HEADER = 640;
+/** In shorter windows, half the height is too little for a sheet's controls. */
+const MIN_HEIGHT_WITH_PREVIEW = 560;
 const SCREEN_HEADER_HEIGHT = 68;
 const CLOSED_INDEX = -1;
 const CLOSE_ANIMATION_TIMEOUT_MS = 600;
@@ -110,7 +112,9 @@ export function Sheet({
   // React Native's Keyboard.dismiss blurs only a TextInput, and the note's rich-text input is not one.
   useEffect(() => () => void KeyboardController.dismiss(), []);
 
-  const isScreenHeaderVisible = window.height - keyboardHeight >= MIN_HEIGHT_WITH_HEADER;
+  const availableHeight = window.height - keyboardHeight;
+  const isPreviewVisible = showsPreview && availableHeight >= MIN_HEIGHT_WITH_PREVIEW;
+  const isScreenHeaderVisible = availableHeight >= MIN_HEIGHT_WITH_HEADER;
   const topInset = insets.top + (isScreenHeaderVisible ? SCREEN_HEADER_HEIGHT : spacing.sm);
   const bottomInset = keyboardHeight > 0 ? 0 : insets.bottom;
   const marginHorizontal = Math.max(0, (window.width - sizes.maxContentWidth) / 2);
@@ -132,9 +136,7 @@ export function Sheet({
           accessibilityLabel={null}
           snapPoints={isFullSize ? FULL_SNAP_POINTS : undefined}
           enableDynamicSizing={!isFullSize}
-          maxDynamicContentSize={
-            showsPreview && isScreenHeaderVisible ? window.height * PREVIEW_SHEET_HEIGHT_FRACTION : undefined
-          }
+          maxDynamicContentSize={isPreviewVisible ? window.height * PREVIEW_SHEET_HEIGHT_FRACTION : undefined}
           enablePanDownToClose
           // Over-drag adds padding below the sheet, which lets a browser scroll the header out of view.
           enableOverDrag={false}
