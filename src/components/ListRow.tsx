@@ -1,11 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/constants/tokens';
 
 import { AppText, type Tone } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
+
+const TITLE_LINE_COUNT = 2;
+const CAPTION_LINE_COUNT = 4;
 
 interface ListRowProps extends Pick<
   TouchableProps,
@@ -42,16 +45,26 @@ export function ListRow({
   children,
   ...touchableProps
 }: ListRowProps): ReactElement {
+  // Larger text gets proportionally more lines, so that it is truncated no sooner.
+  const lineFactor = Math.max(1, useWindowDimensions().fontScale);
   const content = (
     <>
       {icon && <Icon name={icon} tone={tone === 'primary' ? 'secondary' : tone} />}
       {leading}
       <View style={styles.texts}>
-        <AppText variant={icon ? 'body' : 'rowTitle'} tone={tone} numberOfLines={2}>
+        <AppText
+          variant={icon ? 'body' : 'rowTitle'}
+          tone={tone}
+          numberOfLines={Math.round(TITLE_LINE_COUNT * lineFactor)}
+        >
           {title}
         </AppText>
         {caption ? (
-          <AppText variant="caption" tone={captionTone} numberOfLines={4}>
+          <AppText
+            variant="caption"
+            tone={captionTone}
+            numberOfLines={Math.round(CAPTION_LINE_COUNT * lineFactor)}
+          >
             {caption}
           </AppText>
         ) : null}

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, sizes, spacing } from '@/constants/tokens';
 
-import { AppText } from './AppText';
+import { AppText, COMPACT_MAX_FONT_SCALE } from './AppText';
 import { Touchable } from './Touchable';
 
 interface SegmentsProps<Value extends string> {
@@ -40,6 +40,7 @@ export function Segments<Value extends string>({
                 <AppText
                   variant={isSelected ? 'rowTitle' : 'body'}
                   tone={isSelected ? 'accent' : 'secondary'}
+                  maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
                   style={styles.label}
                 >
                   {option.label}

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii } from '@/constants/tokens';
 
-import { AppText } from '../AppText';
+import { AppText, COMPACT_MAX_FONT_SCALE } from '../AppText';
 
 /** A slide's number, counted from 1. Without one, an empty ring. */
 export function SlideNumber({ value }: { value: number | undefined }): ReactElement {
   return (
     <View style={[styles.ring, value !== undefined && styles.filled]}>
-      <AppText variant="badge" tone="onAccent">
+      <AppText variant="badge" tone="onAccent" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
         {value}
       </AppText>
     </View>

@@ -7,15 +7,21 @@ import { ROOT_DIRECTORY } from '@/dev/scripts/lib/paths';
 
 const ANIMATION_SETTLE_MS = 700;
 const LARGE_TEXT_SCALE = 2;
-/** Titles of this size or more are capped by their maxFontSizeMultiplier. */
+/** Tabs, and titles of this size or more, are capped by their maxFontSizeMultiplier. */
 const TITLE_FONT_SIZE = 22;
 const TITLE_SCALE = 1.4;
+const TOOLBAR_SCALE = 1.2;
 
 /**
  * react-native-web ignores the system font scale, so this enlarges text as a phone would.
  * The canvas is skipped, because it takes the font scale as an input to its layout.
  */
-function enlargeText({ textScale, titleFontSize, titleScale }) {
+function enlargeText({ textScale, titleFontSize, titleScale, toolbarScale }) {
+  function getScale(element, fontSize) {
+    if (element.closest('[role="toolbar"]')) return toolbarScale;
+    return fontSize >= titleFontSize || element.closest('[role="tab"]') ? titleScale : textScale;
+  }
+
   const elements = [...document.querySelectorAll('[dir="auto"], [dir="auto"] span, input, textarea')].filter(
     (element) => !element.dataset.enlarged && !element.closest('[data-testid="map-canvas"]'),
   );
@@ -26,8 +32,7 @@ function enlargeText({ textScale, titleFontSize, titleScale }) {
   for (const { element, fontFamily, fontSize, lineHeight } of metrics) {
     const isFixedSize = /ionicons/i.test(fontFamily) || element.parentElement.ariaHidden === 'true';
     if (isFixedSize) continue;
-    const scale =
-      fontSize >= titleFontSize || element.closest('[role="tab"][aria-label]') ? titleScale : textScale;
+    const scale = getScale(element, fontSize);
     element.dataset.enlarged = 'true';
     element.style.fontSize = `${fontSize * scale}px`;
     if (lineHeight) element.style.lineHeight = `${lineHeight * scale}px`;
@@ -42,6 +47,7 @@ export async function captureScreen(page: Page, name: string) {
       textScale: LARGE_TEXT_SCALE,
       titleFontSize: TITLE_FONT_SIZE,
       titleScale: TITLE_SCALE,
+      toolbarScale: TOOLBAR_SCALE,
     });
   }
   await page.waitForTimeout(ANIMATION_SETTLE_MS);

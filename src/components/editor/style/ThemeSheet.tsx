@@ -54,7 +54,12 @@ export function ThemeSheet({ onClose }: { onClose: () => void }): ReactElement {
                 height={previewWidth / PREVIEW_ASPECT_RATIO}
               />
             </View>
-            <AppText variant="label" tone={id === themeId ? 'accent' : 'primary'} numberOfLines={1}>
+            <AppText
+              variant="label"
+              tone={id === themeId ? 'accent' : 'primary'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {name}
             </AppText>
           </Touchable>
