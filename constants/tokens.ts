@@ -21,6 +21,7 @@ export const colors = {
   textTertiary: 'rgba(255,255,255,0.55)',
   /** Opaque, because overlapping strokes of a translucent icon would show. */
   inactiveIcon: '#9A9B9C',
+  disabledIcon: 'rgba(255,255,255,0.35)',
   textSelection: 'rgba(0,255,133,0.55)',
   sheetScrim: 'rgba(0,0,0,0.55)',
   dialogScrim: 'rgba(0,0,0,0.75)',

@@ -25,13 +25,15 @@ export function IconButton({
   style,
   ...touchableProps
 }: IconButtonProps): ReactElement {
+  // A translucent background would turn grey above a light map theme, so only the icon is dimmed.
+  const iconColor = variant === 'filled' && touchableProps.disabled ? colors.disabledIcon : undefined;
   return (
     <Touchable
       aria-label={label}
       {...touchableProps}
       style={[styles.button, variant === 'filled' && styles.filled, style]}
     >
-      <Icon name={icon} size={iconSize} tone={tone} />
+      <Icon name={icon} size={iconSize} tone={tone} color={iconColor} />
     </Touchable>
   );
 }
@@ -44,5 +46,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.pill,
   },
-  filled: { backgroundColor: colors.toolbar, borderWidth: 1, borderColor: colors.border },
+  filled: { opacity: 1, backgroundColor: colors.toolbar, borderWidth: 1, borderColor: colors.border },
 });
