@@ -28,7 +28,7 @@ function renderHtml({ heading, paragraphs, code, action, footnote }: MailContent
         `<p style="margin:0 0 16px;font-size:16px;line-height:24px;white-space:pre-line;color:${SOLID_COLORS.body}">${escapeHtml(paragraph)}</p>`,
     ),
     code &&
-      `<p style="margin:24px 0;padding:18px;border:1px solid ${colors.accent};border-radius:14px;text-align:center;font-size:34px;font-weight:800;letter-spacing:10px;color:${colors.accent}">${escapeHtml(code)}</p>`,
+      `<p style="margin:24px 0;padding:18px 0;white-space:nowrap;border:1px solid ${colors.accent};border-radius:14px;text-align:center;font-size:34px;font-weight:800;letter-spacing:8px;color:${colors.accent}">${escapeHtml(code)}</p>`,
     action &&
       `<p style="margin:24px 0"><a href="${escapeHtml(action.url)}" style="display:inline-block;padding:14px 28px;border-radius:14px;background:${colors.accent};font-size:17px;font-weight:800;text-decoration:none;color:${colors.onAccent}">${escapeHtml(action.label)}</a></p>`,
     footnote &&
