@@ -60,6 +60,7 @@ test('offline editing, and the Recovered sheet', async ({ admin, openApp }) => {
   await updateTopic('PR', { deleted: true });
   await setAirplaneMode(page, false);
   await expect(getSyncChip(page)).toBeHidden();
+  await expect(page.getByText('2 versions')).toBeVisible();
   await tapButtons(page, 'Fit');
   await captureScreen(page, 'sync-two-versions');
   await expect(await openRecoveredSheet(page)).toContainText('Podcast ads');
