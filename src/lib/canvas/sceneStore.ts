@@ -1,4 +1,5 @@
 import type { MapTheme } from '@/constants/mapThemes';
+import { ChangeEmitter } from '@/src/lib/model/changeEmitter';
 import { getConnectionCurves, type ConnectionCurve } from '@/src/lib/model/layout/connectionCurve';
 import { getContentBounds } from '@/src/lib/model/layout/contentBounds';
 import { containsRect, inflateRect, sortByDistance, type Rect } from '@/src/lib/model/layout/geometry';
@@ -54,7 +55,7 @@ export class SceneStore {
   private frameRequest: number | undefined;
   private settleTimer: ReturnType<typeof setTimeout> | undefined;
   private onCameraSettle: ((camera: CameraState) => void) | undefined;
-  private readonly listeners = new Set<() => void>();
+  private readonly changes = new ChangeEmitter();
 
   constructor(
     document: MapDocument,
@@ -75,10 +76,7 @@ export class SceneStore {
 
   getSnapshot = (): SceneSnapshot => this.snapshot;
 
-  subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  subscribe = this.changes.subscribe;
 
   /** Follows the document until the returned function is called. */
   connect(onCameraSettle: (camera: CameraState) => void): () => void {
@@ -220,6 +218,6 @@ export class SceneStore {
   private publishScene(scene: Scene): void {
     const renderScale = this.isMoving ? this.snapshot.renderScale : getRenderScale(this.camera.scale);
     this.snapshot = { scene, renderScale };
-    this.listeners.forEach((listener) => listener());
+    this.changes.emit();
   }
 }
