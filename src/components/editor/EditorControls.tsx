@@ -14,6 +14,8 @@ import { EditorToolbar } from './EditorToolbar';
 
 /** From this width the toolbar fits between the two button groups, which saves height in landscape. */
 const SINGLE_ROW_MIN_WIDTH = 660;
+/** From this width both button groups are equally wide, which centres the toolbar. */
+const CENTERED_MIN_WIDTH = 1000;
 
 function HistoryButtons(): ReactElement {
   const editor = useEditor();
@@ -73,7 +75,9 @@ function ViewButtons({ onFit }: { onFit: () => void }): ReactElement {
 export function EditorControls({ onFit }: { onFit: () => void }): ReactElement {
   const canEdit = useCanEdit();
   const safeArea = useSafeAreaInsets();
-  const isSingleRow = useWindowDimensions().width - safeArea.left - safeArea.right >= SINGLE_ROW_MIN_WIDTH;
+  const safeWidth = useWindowDimensions().width - safeArea.left - safeArea.right;
+  const isSingleRow = safeWidth >= SINGLE_ROW_MIN_WIDTH;
+  const groupStyle = [styles.group, safeWidth >= CENTERED_MIN_WIDTH && styles.equalGroup];
   const padding = {
     paddingLeft: safeArea.left + EDITOR_MARGIN,
     paddingRight: safeArea.right + EDITOR_MARGIN,
@@ -82,9 +86,9 @@ export function EditorControls({ onFit }: { onFit: () => void }): ReactElement {
   return (
     <View style={[styles.controls, padding]}>
       <View style={styles.row}>
-        <View style={styles.group}>{canEdit && <HistoryButtons />}</View>
+        <View style={groupStyle}>{canEdit && <HistoryButtons />}</View>
         {canEdit && isSingleRow && <EditorToolbar />}
-        <View style={styles.group}>
+        <View style={[groupStyle, styles.endGroup]}>
           <ViewButtons onFit={onFit} />
         </View>
       </View>
@@ -103,4 +107,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   group: { flexDirection: 'row', gap: 6 },
+  equalGroup: { flex: 1, pointerEvents: 'box-none' },
+  endGroup: { justifyContent: 'flex-end' },
 });
