@@ -1,7 +1,7 @@
 import { FieldPath, type DocumentReference } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 
-import { RECORD_DEFAULTS } from '@/src/lib/model/records';
+import { RECORD_DEFAULTS, type Connection } from '@/src/lib/model/records';
 import { parseRecord } from '@/src/lib/model/recordSchemas';
 import { PUBLIC_FIELDS, type PublicMapCursor, type PublicMapPage } from '@/src/lib/model/sharing/publicMap';
 
@@ -13,6 +13,7 @@ import { getSlugRef } from './publicLinks';
 export const PUBLIC_PAGE_SIZE = 5_000;
 
 type PublicEntity = keyof typeof PUBLIC_FIELDS;
+type PublicConnection = { id: string } & Partial<Connection>;
 
 async function readPublicRecords(
   mapRef: DocumentReference,
@@ -36,6 +37,35 @@ async function readPublicRecords(
   });
 }
 
+function getEndpointIds({ fromTopicId, toTopicId }: PublicConnection): string[] {
+  return [fromTopicId, toTopicId].filter((topicId) => topicId !== undefined);
+}
+
+/**
+ * A connection made while its topic was being deleted stays unmarked, and no member can see or remove it.
+ * Such a connection keeps only its id, which the page cursor needs.
+ */
+async function redactDanglingConnections(
+  mapRef: DocumentReference,
+  connections: PublicConnection[],
+  pageTopics: { id: string }[],
+): Promise<PublicConnection[]> {
+  const liveTopicIds = new Set(pageTopics.map(({ id }) => id));
+  const otherTopicRefs = [...new Set(connections.flatMap(getEndpointIds))]
+    .filter((topicId) => !liveTopicIds.has(topicId))
+    .map((topicId) => mapRef.collection('topics').doc(topicId));
+  const otherTopics =
+    otherTopicRefs.length > 0
+      ? await mapRef.firestore.getAll(...otherTopicRefs, { fieldMask: ['deleted'] })
+      : [];
+  otherTopics.filter((topic) => topic.get('deleted') === false).forEach(({ id }) => liveTopicIds.add(id));
+  return connections.map((connection) =>
+    getEndpointIds(connection).every((topicId) => liveTopicIds.has(topicId))
+      ? connection
+      : { id: connection.id },
+  );
+}
+
 export async function getPublicMap(
   { db }: ServerContext,
   { slug, afterTopicId, afterConnectionId }: PublicMapCursor & { slug: string },
@@ -46,10 +76,11 @@ export async function getPublicMap(
   if (!mapRef || !map || map.deleted || map.publicSlug !== slug) {
     throw new HttpsError('not-found', `slug=${slug} is not published`);
   }
-  const [topics, connections] = await Promise.all([
+  const [topics, storedConnections] = await Promise.all([
     readPublicRecords(mapRef, 'topics', afterTopicId),
     readPublicRecords(mapRef, 'connections', afterConnectionId),
   ]);
+  const connections = await redactDanglingConnections(mapRef, storedConnections, topics);
   const hasMore = Math.max(topics.length, connections.length) === PUBLIC_PAGE_SIZE;
   return { title: map.title, themeId: map.themeId, topics, connections, hasMore };
 }

@@ -78,6 +78,16 @@ test('deleted topics are left out', async () => {
   expect((await readPublicPage(slug)).topics).toEqual([{ id: 'root', text: 'Launch' }]);
 });
 
+test('a connection to a deleted topic does not reveal its label', async () => {
+  const content = {
+    ...createBranchData(['Launch', '  Research']),
+    connections: [{ fromIndex: 0, toIndex: 1, label: 'private' }],
+  };
+  const { slug, mapRef, topicIdsByText } = await seedPublishedMap({ content });
+  await mapRef.collection('topics').doc(topicIdsByText.Research).update({ deleted: true });
+  expect((await readPublicPage(slug)).connections).toEqual([{ id: `${topicIdsByText.Research}_root` }]);
+});
+
 test("another client's values do not break the response", async () => {
   const { slug, mapRef } = await seedPublishedMap();
   await mapRef
@@ -90,9 +100,15 @@ test("another client's values do not break the response", async () => {
 
 test('a map larger than one page loads whole', async () => {
   const lines = Array.from({ length: PUBLIC_PAGE_SIZE }, (_, index) => `  Topic ${index}`);
-  const { slug } = await seedPublishedMap({ content: createBranchData(['Launch', ...lines]) });
+  // The root sorts last, so this connection's ends are on different pages.
+  const content = {
+    ...createBranchData(['Launch', ...lines]),
+    connections: [{ fromIndex: 0, toIndex: 1, label: 'needs' }],
+  };
+  const { slug } = await seedPublishedMap({ content });
   const fetchPage = jest.fn((cursor) => readPublicPage(slug, cursor));
   const { document } = await loadPublicMap(new MapDocument(), fetchPage);
   expect(fetchPage).toHaveBeenCalledTimes(2);
   expect(document.getChildIds('root')).toHaveLength(PUBLIC_PAGE_SIZE);
+  expect(document.getConnections()).toMatchObject([{ label: 'needs' }]);
 });
