@@ -81,7 +81,7 @@ test('the PNG is the same whatever the camera and the selection', async ({ admin
   const page = await openProMap(admin, openApp);
   const before = await exportFile(page, 'PNG');
   await tapTopic(page, 'Launch');
-  await swipeFinger(page, { x: 330, y: 220 }, { x: 40, y: 560 });
+  await swipeFinger(page, { x: 330, y: 220 }, { x: 40, y: 560 }, { holdMs: 300 });
   const after = await exportFile(page, 'PNG');
   expect(after.buffer.equals(before.buffer)).toBe(true);
 });

@@ -22,7 +22,7 @@ export function getListedTitles(page: Page) {
 
 export async function swipeMapRow(page: Page, title: string) {
   const { x, y } = await getSettledCenter(getMapRow(page, title));
-  await swipeFinger(page, { x: x + 80, y }, { x: x - 100, y });
+  await swipeFinger(page, { x: x + 80, y }, { x: x - 100, y }, { holdMs: 300 });
 }
 
 export async function tapDialogButton(page: Page, name: string) {

@@ -56,7 +56,10 @@ export async function tapCenter(locator: Locator) {
   await locator.page().touchscreen.tap(x, y);
 }
 
-/** A `holdMs` before the release ends the gesture without momentum. */
+/**
+ * A `holdMs` before the release ends the gesture without momentum.
+ * Pass it when a tap follows, because Chromium uses the next tap to cancel a fling and sends no click.
+ */
 export async function swipeFinger(page: Page, from: Point, to: Point, { holdMs = 0 } = {}) {
   await dispatchTouch(page, 'touchStart', [from]);
   await moveFingers(page, [from], [to]);
