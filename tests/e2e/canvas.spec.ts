@@ -35,6 +35,8 @@ function expectNear(point, expectedPoint, tolerance = 2) {
   expect(Math.hypot(point.x - expectedPoint.x, point.y - expectedPoint.y)).toBeLessThan(tolerance);
 }
 
+test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
 test('Acceptance 2: dragging C onto B makes it a child of B, also on a second device', async ({
   openMap,
 }) => {

@@ -23,6 +23,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     isMobile: true,
+    // Playwright can take a sliding sheet for a stable one and tap beside its target.
+    contextOptions: { reducedMotion: 'reduce' },
     locale: 'en-GB',
     actionTimeout: 30_000,
     permissions: ['clipboard-read', 'clipboard-write'],

@@ -34,6 +34,8 @@ async function expectSlide(page, counter, text) {
   await expectTopicAt(page, text, { x: width / 2, y: height / 2 });
 }
 
+test.use({ contextOptions: { reducedMotion: 'no-preference' } });
+
 test('Acceptance 12: three swipes centre the fourth of four ordered slides', async ({ admin, openApp }) => {
   const { page } = await openSeededMap({ admin, openApp }, LINES, { fieldsByText: PICKED_SLIDES });
   await tapButtons(page, 'Map menu', 'Present');

@@ -4,4 +4,8 @@ import { getScreenDevices } from '@/dev/scripts/lib/screenDevices';
 
 import browserTestConfig from '../e2e/playwright.config';
 
-export default defineConfig({ ...browserTestConfig, projects: getScreenDevices() });
+export default defineConfig({
+  ...browserTestConfig,
+  use: { ...browserTestConfig.use, contextOptions: { reducedMotion: 'no-preference' } },
+  projects: getScreenDevices(),
+});
