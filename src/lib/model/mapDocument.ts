@@ -80,6 +80,11 @@ export class MapDocument {
     return this.records[entity].values();
   }
 
+  /** Includes deleted records. */
+  hasRecords(entity: Entity): boolean {
+    return this.records[entity].size > 0;
+  }
+
   getTopic(topicId: string): Topic | undefined {
     const topic = this.records.topics.get(topicId);
     return isLive(topic) ? topic : undefined;

@@ -5,6 +5,8 @@ const NO_IDS: readonly string[] = [];
 interface TreeNode {
   readonly id: string;
   storedParentId: string | null;
+  /** The node of `storedParentId`, as of the last walk that passed this node. */
+  storedParent: TreeNode | undefined;
   order: number;
   isRemoved: boolean;
   /** The parent after repair. */
@@ -19,6 +21,7 @@ function createNode(id: string): TreeNode {
   return {
     id,
     storedParentId: null,
+    storedParent: undefined,
     order: 0,
     isRemoved: false,
     parent: undefined,
@@ -69,8 +72,7 @@ export class TopicTree {
     const candidates = [...this.repairedNodes];
     for (const topic of movedTopics) {
       if (topic.id === ROOT_TOPIC_ID) continue;
-      const node = this.nodes.get(topic.id) ?? createNode(topic.id);
-      this.nodes.set(topic.id, node);
+      const node = this.nodes.get(topic.id) ?? this.addNode(topic.id);
       node.storedParentId = topic.parentId;
       node.order = topic.order;
       if (node.parent) changedParents.add(node.parent);
@@ -81,6 +83,7 @@ export class TopicTree {
       if (!node || node === this.root) continue;
       this.nodes.delete(topicId);
       node.isRemoved = true;
+      node.storedParent = undefined;
       candidates.push(node);
       node.children.forEach((child) => candidates.push(child));
     }
@@ -88,7 +91,7 @@ export class TopicTree {
 
     const repairParent = attachOrphans ? this.root : undefined;
     for (const node of [...candidates, ...this.repairedNodes]) {
-      const parent = this.repairedNodes.has(node) ? repairParent : this.getStoredParent(node);
+      const parent = this.repairedNodes.has(node) ? repairParent : node.storedParent;
       if (parent === node.parent) continue;
       if (node.parent) changedParents.add(node.parent);
       if (parent) changedParents.add(parent);
@@ -105,8 +108,10 @@ export class TopicTree {
     return changedParentIds;
   }
 
-  private getStoredParent(node: TreeNode): TreeNode | undefined {
-    return node.isRemoved || node.storedParentId === null ? undefined : this.nodes.get(node.storedParentId);
+  private addNode(topicId: string): TreeNode {
+    const node = createNode(topicId);
+    this.nodes.set(topicId, node);
+    return node;
   }
 
   /** Walks from each candidate towards the root, passing every node at most once. */
@@ -119,9 +124,9 @@ export class TopicTree {
       let node: TreeNode | undefined = candidate;
       while (node && node !== this.root && node.walkNumber < firstWalkNumber) {
         node.walkNumber = this.walkCount;
-        const parent = this.getStoredParent(node);
-        if (!parent) repairedNodes.add(node);
-        node = parent;
+        node.storedParent = node.storedParentId === null ? undefined : this.nodes.get(node.storedParentId);
+        if (!node.storedParent) repairedNodes.add(node);
+        node = node.storedParent;
       }
       if (node?.walkNumber === this.walkCount) repairedNodes.add(this.findSmallestInCycle(node));
     }
@@ -130,7 +135,7 @@ export class TopicTree {
 
   private findSmallestInCycle(start: TreeNode): TreeNode {
     let smallest = start;
-    for (let node = this.getStoredParent(start); node && node !== start; node = this.getStoredParent(node)) {
+    for (let node = start.storedParent; node && node !== start; node = node.storedParent) {
       if (node.id < smallest.id) smallest = node;
     }
     return smallest;

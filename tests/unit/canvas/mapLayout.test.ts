@@ -194,3 +194,11 @@ describe('connections', () => {
     expect(getConnectionCurves(createConnectedLayout({ foldOverrides: new Map([['A', true]]) }))).toEqual([]);
   });
 });
+
+test('an edit keeps the box of an ancestor whose content is unchanged', () => {
+  const document = createTestDocument(OUTLINE);
+  const layout = createTestLayout(document);
+  const { box } = layout.getPlacedTopic('A').node;
+  document.applyPatches([updateRecordPatch('topics', 'A11', { text: 'Renamed' })]);
+  expect(layout.getPlacedTopic('A').node.box).toBe(box);
+});

@@ -10,7 +10,7 @@ import {
   type PlacedTopic,
 } from './layoutNode';
 import { listTopicBadges } from './topicBadges';
-import { getTopicMetrics, measureTopicBox, type TopicBox } from './topicBox';
+import { areBoxesEqual, getTopicMetrics, measureTopicBox, type TopicBox } from './topicBox';
 
 export interface LayoutOptions {
   foldOverrides: FoldOverrides;
@@ -39,6 +39,8 @@ export class MapLayout {
   /** The centre of the top topic. Every position that the layout returns includes it. */
   origin: Point = { x: 0, y: 0 };
   private readonly nodesById = new Map<string, LayoutNode>();
+  /** Boxes from before the last invalidation. An equal one is reused, so that its view does not re-render. */
+  private readonly previousBoxesById = new Map<string, TopicBox>();
 
   constructor(
     readonly document: MapDocument,
@@ -65,6 +67,8 @@ export class MapLayout {
       let id: string | null = topicId;
       while (id !== null && !visitedIds.has(id)) {
         visitedIds.add(id);
+        const node = this.nodesById.get(id);
+        if (node) this.previousBoxesById.set(id, node.box);
         this.nodesById.delete(id);
         id = this.document.getParentId(id);
       }
@@ -84,6 +88,7 @@ export class MapLayout {
     }, 'right');
     const depth = pathIds.length - 1;
     const node = this.getNode(topic, depth, side);
+    this.previousBoxesById.clear();
     const branchIndex =
       pathIds[1] === undefined ? 0 : document.getChildIds(ROOT_TOPIC_ID).indexOf(pathIds[1]);
     const { width, height } = node;
@@ -170,7 +175,7 @@ export class MapLayout {
     const { draft, fontScale, today, isKnownIcon } = this.options;
     const task = this.document.getTask(topic.id);
     const checkboxState = task?.done ? 'checked' : 'unchecked';
-    return measureTopicBox(
+    const box = measureTopicBox(
       {
         text: draft?.topicId === topic.id ? draft.text : topic.text,
         icon: topic.icon !== null && isKnownIcon(topic.icon) ? topic.icon : null,
@@ -180,5 +185,7 @@ export class MapLayout {
       getTopicMetrics(depth),
       fontScale,
     );
+    const previousBox = this.previousBoxesById.get(topic.id);
+    return previousBox && areBoxesEqual(previousBox, box) ? previousBox : box;
   }
 }

@@ -107,6 +107,18 @@ function getWrapWidth(label: string, metrics: TopicMetrics, fontScale: number): 
   return Math.min(maxWidth, Math.max(compactWidth, ...wordWidths));
 }
 
+export function areBoxesEqual(first: TopicBox, second: TopicBox): boolean {
+  return (
+    first.text === second.text &&
+    first.icon === second.icon &&
+    first.checkbox === second.checkbox &&
+    first.metrics === second.metrics &&
+    first.fontScale === second.fontScale &&
+    first.badges.length === second.badges.length &&
+    first.badges.every(({ description }, index) => description === second.badges[index]?.description)
+  );
+}
+
 export function measureTopicBox(content: TopicContent, metrics: TopicMetrics, fontScale: number): TopicBox {
   const { text, icon, checkbox, badges } = content;
   const label = getTopicLabel(text).trim();
