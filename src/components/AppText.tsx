@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { colors, typography } from '@/constants/tokens';
 
@@ -15,6 +15,10 @@ export const TONE_COLORS = {
 } as const;
 
 export type Tone = keyof typeof TONE_COLORS;
+
+const toneStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(TONE_COLORS).map(([tone, color]) => [tone, { color }])),
+);
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
@@ -35,7 +39,7 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
-      style={[typography[variant], { color: TONE_COLORS[tone] }, style]}
+      style={[typography[variant], toneStyles[tone], style]}
     />
   );
 }

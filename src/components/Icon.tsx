@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { TONE_COLORS, type Tone } from './AppText';
 
@@ -16,6 +16,11 @@ interface IconProps {
 }
 
 /** Decorative: the enclosing control carries the accessible label. */
-export function Icon({ name, size = 22, tone = 'primary', color }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 22,
+  tone = 'primary',
+  color,
+}: IconProps): ReactElement {
   return <Ionicons name={name} size={size} color={color ?? TONE_COLORS[tone]} aria-hidden />;
-}
+});

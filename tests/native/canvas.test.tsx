@@ -1,10 +1,14 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
 import { Dimensions } from 'react-native';
 import { GestureHandlerRootView, State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { createStore } from 'zustand/vanilla';
 
 import { MapCanvas } from '@/src/components/canvas/MapCanvas';
+import { DEFAULT_CANVAS_VIEW } from '@/src/lib/canvas/canvasView';
 import { SCENE_MARGIN } from '@/src/lib/canvas/sceneStore';
+import { addTopic } from '@/src/lib/model/commands/insertBranch';
 import { createTestDocument } from '@/tests/support/branchData';
 
 const WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
@@ -12,17 +16,22 @@ const LEAVES = Array.from({ length: 300 }, (_, index) => `  Topic ${index}`);
 
 function renderCanvas(props = {}, fontScale = 1) {
   Dimensions.set({ window: { ...WINDOW, fontScale } });
+  const onRender = jest.fn();
   render(
     <GestureHandlerRootView>
-      <MapCanvas
-        document={createTestDocument(['Root', ...LEAVES])}
-        themeId="offshoot"
-        insets={{ top: 0, bottom: 0 }}
-        initialCamera={{ x: 0, y: 0, scale: 1 }}
-        {...props}
-      />
+      <Profiler id="canvas" onRender={onRender}>
+        <MapCanvas
+          document={createTestDocument(['Root', ...LEAVES])}
+          viewStore={createStore(() => DEFAULT_CANVAS_VIEW)}
+          themeId="offshoot"
+          insets={{ top: 0, bottom: 0 }}
+          initialCamera={{ x: 0, y: 0, scale: 1 }}
+          {...props}
+        />
+      </Profiler>
     </GestureHandlerRootView>,
   );
+  return { onRender };
 }
 
 function advanceTime(durationMs) {
@@ -49,6 +58,26 @@ test('the system font scale is applied once, by the layout', () => {
   renderCanvas({}, 2);
   expect(screen.getByText('Root')).toHaveStyle({ fontSize: 36 });
   expect(screen.getByText('Root')).toHaveProp('allowFontScaling', false);
+});
+
+test('a chosen text colour is kept, even without contrast', () => {
+  renderCanvas({
+    document: createTestDocument(['Root'], { Root: { fillColor: '#FFFFFF', textColor: '#FEFEFE' } }),
+  });
+  expect(screen.getByText('Root')).toHaveStyle({ color: '#FEFEFE' });
+});
+
+test('an edit and a change of view in one event render the canvas once', () => {
+  const document = createTestDocument(['Root']);
+  const viewStore = createStore(() => DEFAULT_CANVAS_VIEW);
+  const { onRender } = renderCanvas({ document, viewStore });
+  onRender.mockClear();
+  act(() => {
+    document.applyPatches(addTopic(document, 'new', { parentId: 'root' }).patches);
+    viewStore.setState({ selectedTopicId: 'new', draft: { topicId: 'new', text: 'Typed' } });
+  });
+  expect(screen.getByText('Typed')).toBeOnTheScreen();
+  expect(onRender).toHaveBeenCalledTimes(1);
 });
 
 test.each(['canvas-tap', 'canvas-pan', 'canvas-pinch', 'canvas-press'])(

@@ -53,12 +53,11 @@ function renderScreen(element, { billing = undefined, accountAgeDays = 0, pendin
     status: 'live',
   }));
 
-  const summary = { pendingMaps: [], recoveredCount: 0 };
+  const summary = { pendingMaps: [], pendingMapFields: {}, recoveredCount: 0 };
   const engine = {
     subscribe: () => () => undefined,
     getSummary: () => summary,
     getPendingPatches: () => pendingPatches,
-    applyPendingMapChanges: (map) => map,
   };
   const queryClient = new QueryClient();
   renderRouter({

@@ -48,7 +48,7 @@ jest.mock('@/src/lib/overlays/dialogs', () => ({
 }));
 jest.mock('@/src/lib/mapSync/syncContext', () => ({
   useSyncEngine: () => ({ stop: jest.fn() }),
-  useSyncSummary: () => ({}),
+  useSyncSummary: (select) => select({}),
 }));
 jest.mock('@/src/lib/files/filesContext', () => ({ useUnsentUploadCount: () => 0 }));
 jest.mock('@/src/lib/files/accountFiles', () => ({ clearAccountFiles: jest.fn() }));

@@ -6,7 +6,9 @@ import { EditorContext } from '@/src/lib/editor/editorContext';
 import { createTestDocument } from '@/tests/support/branchData';
 import { createTestSession } from '@/tests/support/testSession';
 
-jest.mock('@/src/lib/mapSync/syncContext', () => ({ useSyncSummary: () => ({ overLimitMaps: [] }) }));
+jest.mock('@/src/lib/mapSync/syncContext', () => ({
+  useSyncSummary: (select) => select({ overLimitMaps: [] }),
+}));
 
 function renderSyncChip(statusFields) {
   const { session } = createTestSession(createTestDocument(['Plan']), statusFields);

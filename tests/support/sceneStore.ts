@@ -1,5 +1,6 @@
 import { DEFAULT_MAP_THEME } from '@/constants/mapThemes';
 import { convertMapToScreen } from '@/src/lib/canvas/camera';
+import { DEFAULT_CANVAS_VIEW } from '@/src/lib/canvas/canvasView';
 import { SceneStore } from '@/src/lib/canvas/sceneStore';
 
 import { LAYOUT_OPTIONS } from './layout';
@@ -20,10 +21,10 @@ export function createTestStore(
   const store = new SceneStore(
     document,
     {
-      layoutOptions: LAYOUT_OPTIONS,
+      ...DEFAULT_CANVAS_VIEW,
+      ...LAYOUT_OPTIONS,
       viewport: PHONE_VIEWPORT,
       theme: DEFAULT_MAP_THEME,
-      selectedTopicId: null,
       spotlightTopicId: null,
       ...settings,
     },

@@ -56,7 +56,7 @@ function ProfileCard(): ReactElement {
 
 export function AccountScreen(): ReactElement {
   const passkeyCount = usePasskeys().data?.length;
-  const { recoveredCount } = useSyncSummary();
+  const recoveredCount = useSyncSummary((summary) => summary.recoveredCount);
   const signOut = useSignOut();
   const signOutEverywhere = useSignOut({ everywhere: true });
   return (

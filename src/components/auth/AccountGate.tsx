@@ -60,7 +60,7 @@ export function AccountGate({ children }: { children: ReactNode }): ReactElement
   }
   if (profile?.deleteAt) return <DeletionPendingPage deleteAt={profile.deleteAt} />;
   return (
-    <FirstRunGate>
+    <FirstRunGate profile={profile}>
       {children}
       <LinkTargetRedirect />
     </FirstRunGate>

@@ -1,15 +1,19 @@
 import { useState, type ReactNode } from 'react';
 
 import { useIsPasskeySupported } from '@/src/lib/account/usePasskeys';
-import { useProfile } from '@/src/lib/account/useProfile';
+import type { Profile } from '@/src/lib/model/profile';
 
 import { TrialOffer } from '../plans/TrialOffer';
 import { NamePage } from './NamePage';
 import { PasskeyOffer } from './PasskeyOffer';
 
+interface FirstRunGateProps {
+  profile: Profile | undefined;
+  children: ReactNode;
+}
+
 /** An account without a name is new: it is asked for one, and then sees each offer once. */
-export function FirstRunGate({ children }: { children: ReactNode }): ReactNode {
-  const profile = useProfile();
+export function FirstRunGate({ profile, children }: FirstRunGateProps): ReactNode {
   const isPasskeySupported = useIsPasskeySupported();
   const [nextOffer, setNextOffer] = useState<'passkey' | 'trial' | null>(null);
 

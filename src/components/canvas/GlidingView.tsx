@@ -1,11 +1,18 @@
 import { use, type ReactElement } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
-import Animated, { useReducedMotion, type CSSTransitionProperties } from 'react-native-reanimated';
+import {
+  createCSSAnimatedComponent,
+  useReducedMotion,
+  type CSSTransitionProperties,
+} from 'react-native-reanimated';
 
 import type { Frame } from '@/src/lib/model/layout/geometry';
 
 import { canvasStyles, getFrameStyle, GLIDE_DURATION_MS } from './canvasStyles';
 import { StaticSceneContext } from './staticSceneContext';
+
+/** Cheaper to mount and update than Animated.View, which also manages worklet styles and events. */
+const TransitionView = createCSSAnimatedComponent(View);
 
 const GLIDE_TRANSITION: CSSTransitionProperties = {
   transitionProperty: ['transform', 'opacity'],
@@ -35,5 +42,5 @@ export function GlidingView({ frame, renderScale, style, ...viewProps }: Gliding
   const frameStyle = { ...getFrameStyle(frame, renderScale), ...style };
   if (useReducedMotion() || use(StaticSceneContext))
     return <View {...viewProps} style={[canvasStyles.origin, frameStyle]} />;
-  return <Animated.View {...viewProps} style={[canvasStyles.origin, frameStyle, GLIDE_TRANSITION]} />;
+  return <TransitionView {...viewProps} style={[canvasStyles.origin, frameStyle, GLIDE_TRANSITION]} />;
 }

@@ -1,8 +1,7 @@
-import { memo, useSyncExternalStore, type ReactElement } from 'react';
+import { memo, useLayoutEffect, useSyncExternalStore, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import type { MapCanvasProps } from '@/src/lib/canvas/canvasTypes';
 import type { SceneStore } from '@/src/lib/canvas/sceneStore';
 import type { TouchController } from '@/src/lib/canvas/touchController';
 
@@ -13,20 +12,17 @@ import { TopicLayer } from './TopicLayer';
 import { TopicRing } from './TopicRing';
 import { VectorLayer } from './VectorLayer';
 
-interface LiveSceneProps extends Pick<MapCanvasProps, 'selectedTopicId' | 'selectedConnectionId' | 'peers'> {
+interface LiveSceneProps {
   store: SceneStore;
   touchController: TouchController;
 }
 
 /** The store's current scene with rings and the drop marker, in map units. */
-export const LiveScene = memo(function LiveScene({
-  store,
-  touchController,
-  selectedTopicId,
-  selectedConnectionId,
-  peers,
-}: LiveSceneProps): ReactElement {
-  const { scene, renderScale } = useSyncExternalStore(store.subscribe, store.getSnapshot);
+export const LiveScene = memo(function LiveScene({ store, touchController }: LiveSceneProps): ReactElement {
+  const revision = useSyncExternalStore(store.subscribe, store.getRevision);
+  useLayoutEffect(() => store.commits.emit(), [store, revision]);
+  const { scene, renderScale, settings } = store.getSnapshot();
+  const { selectedTopicId, selectedConnectionId, peers } = settings;
   const draggedTopicId = useStore(touchController.dragStore, ({ drag }) => drag?.placed.id);
   const { theme, region, scale } = scene;
   const vectorTransform = [{ translateX: region.left }, { translateY: region.top }, { scale: 1 / scale }];
@@ -60,7 +56,7 @@ export const LiveScene = memo(function LiveScene({
         }
         overlay={
           <>
-            {peers && (
+            {peers.length > 0 && (
               <PeerRings
                 scene={scene}
                 renderScale={renderScale}

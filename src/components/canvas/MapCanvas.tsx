@@ -32,7 +32,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
 
   const store = useSceneStore(props, viewport);
   const camera = useCamera(store);
-  useCameraController(props, store, camera, viewport);
+  useCameraController(props, store, camera);
   const { gesture, touchController, dragPointer } = useCanvasGesture(props, store, camera, size);
 
   useBrowserInput(viewRef, ({ pointer, panDelta, zoomFactor }) => {
@@ -67,13 +67,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
         <View collapsable={false} style={styles.fill}>
           <View style={styles.viewportCenter}>
             <Animated.View style={[canvasStyles.origin, cameraStyle]}>
-              <LiveScene
-                store={store}
-                touchController={touchController}
-                selectedTopicId={props.selectedTopicId}
-                selectedConnectionId={props.selectedConnectionId}
-                peers={props.peers}
-              />
+              <LiveScene store={store} touchController={touchController} />
             </Animated.View>
           </View>
         </View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { PeerSelection } from '@/src/lib/canvas/canvasTypes';
+import type { PeerSelection } from '@/src/lib/canvas/canvasView';
 import type { Scene } from '@/src/lib/canvas/scene';
 import { getContrastColors } from '@/src/lib/canvas/topicAppearance';
 import { measureText, type Font } from '@/src/lib/model/layout/textWidth';

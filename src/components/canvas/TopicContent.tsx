@@ -2,7 +2,7 @@ import { Fragment, memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { MapTheme } from '@/constants/mapThemes';
-import { getContentColors, type ContentColors } from '@/src/lib/canvas/topicAppearance';
+import { getContentColor, type ContentTone } from '@/src/lib/canvas/topicAppearance';
 import { isKnownIcon } from '@/src/lib/canvas/topicIcons';
 import type { BadgeKind } from '@/src/lib/model/layout/topicBadges';
 import { BADGE_FONT, BADGE_METRICS, LEADING_SLOT, type TopicBox } from '@/src/lib/model/layout/topicBox';
@@ -10,7 +10,7 @@ import { BADGE_FONT, BADGE_METRICS, LEADING_SLOT, type TopicBox } from '@/src/li
 import { Icon, type IconName } from '../Icon';
 import { CanvasText } from './CanvasText';
 
-const BADGE_STYLES: Record<BadgeKind, { icon: IconName; tone: keyof ContentColors }> = {
+const BADGE_STYLES: Record<BadgeKind, { icon: IconName; tone: ContentTone }> = {
   dueDate: { icon: 'calendar-clear-outline', tone: 'muted' },
   overdue: { icon: 'alert-circle-outline', tone: 'danger' },
   progress: { icon: 'checkmark-done-outline', tone: 'muted' },
@@ -50,7 +50,8 @@ export const TopicContent = memo(function TopicContent({
   borderWidth,
 }: TopicContentProps): ReactElement {
   const { metrics, checkbox, icon } = box;
-  const colors = getContentColors(theme, fill, textColor);
+  const getColor = (tone: ContentTone): string => getContentColor(theme, fill, tone);
+  const labelColor = textColor ?? getColor('text');
   const unit = renderScale * box.fontScale;
   const inset = borderWidth / unit;
   const leadingSlot = {
@@ -80,7 +81,7 @@ export const TopicContent = memo(function TopicContent({
         renderIcon({
           ...leadingSlot,
           name: checkbox === 'checked' ? 'checkbox' : 'square-outline',
-          color: checkbox === 'checked' ? colors.success : colors.muted,
+          color: getColor(checkbox === 'checked' ? 'success' : 'muted'),
           left: box.leadingLeft,
           testID: 'task-checkbox',
         })}
@@ -89,7 +90,7 @@ export const TopicContent = memo(function TopicContent({
         renderIcon({
           ...leadingSlot,
           name: icon,
-          color: colors.text,
+          color: labelColor,
           left: box.textLeft - LEADING_SLOT.width,
           testID: `icon-${icon}`,
         })}
@@ -97,7 +98,7 @@ export const TopicContent = memo(function TopicContent({
         lines={box.lines}
         font={metrics.font}
         lineHeight={metrics.lineHeight}
-        color={box.text.trim() === '' ? colors.muted : colors.text}
+        color={box.text.trim() === '' ? getColor('muted') : labelColor}
         left={box.textLeft - inset}
         top={metrics.paddingY - inset}
         width={box.textWidth}
@@ -105,7 +106,7 @@ export const TopicContent = memo(function TopicContent({
       />
       {box.badges.map(({ kind, label, left, width }) => {
         const { height, iconSize, labelGap, paddingX } = BADGE_METRICS;
-        const color = colors[BADGE_STYLES[kind].tone];
+        const color = getColor(BADGE_STYLES[kind].tone);
         const labelOffset = paddingX + iconSize + labelGap;
         return (
           <Fragment key={kind}>

@@ -20,6 +20,10 @@ interface TopicViewProps {
   onAccessibilityAction?: (topicId: string, actionName: string) => void;
 }
 
+function hasChildren({ children, hiddenCount }: LayoutNode): boolean {
+  return children.length > 0 || hiddenCount > 0;
+}
+
 function getAccessibleName({ box, hiddenCount }: LayoutNode): string {
   const parts = [getTopicLabel(box.text)];
   if (box.checkbox) parts.push(box.checkbox === 'checked' ? 'task done' : 'open task');
@@ -29,15 +33,28 @@ function getAccessibleName({ box, hiddenCount }: LayoutNode): string {
 }
 
 /** Every scene has new PlacedTopic objects, so they are compared by the values that affect drawing. */
-function listRenderInputs({ placed, ...otherProps }: TopicViewProps): unknown[] {
-  const { topic, box, side, hiddenCount, children } = placed.node;
-  const nodeInputs = [topic, box, side, hiddenCount, children.length > 0];
-  return [placed.x, placed.y, placed.branchIndex, ...nodeInputs, ...Object.values(otherProps)];
+function areTopicsDrawnAlike(previous: PlacedTopic, next: PlacedTopic): boolean {
+  return (
+    previous.x === next.x &&
+    previous.y === next.y &&
+    previous.branchIndex === next.branchIndex &&
+    previous.node.topic === next.node.topic &&
+    previous.node.box === next.node.box &&
+    previous.node.side === next.node.side &&
+    previous.node.hiddenCount === next.node.hiddenCount &&
+    hasChildren(previous.node) === hasChildren(next.node)
+  );
 }
 
 function arePropsEqual(previous: TopicViewProps, next: TopicViewProps): boolean {
-  const nextInputs = listRenderInputs(next);
-  return listRenderInputs(previous).every((input, index) => input === nextInputs[index]);
+  return (
+    areTopicsDrawnAlike(previous.placed, next.placed) &&
+    previous.theme === next.theme &&
+    previous.renderScale === next.renderScale &&
+    previous.isSelected === next.isSelected &&
+    previous.isDimmed === next.isDimmed &&
+    previous.onAccessibilityAction === next.onAccessibilityAction
+  );
 }
 
 export const TopicView = memo(function TopicView({
@@ -49,7 +66,7 @@ export const TopicView = memo(function TopicView({
   onAccessibilityAction,
 }: TopicViewProps): ReactElement {
   const { id, node } = placed;
-  const isParent = node.children.length > 0 || node.hiddenCount > 0;
+  const isParent = hasChildren(node);
   const opacity = isDimmed ? DIMMED_OPACITY : 1;
   return (
     <>

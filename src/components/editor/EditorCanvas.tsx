@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement, type RefObject } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import type { DropAction, MapCanvasHandle, PeerSelection } from '@/src/lib/canvas/canvasTypes';
+import type { DropAction, MapCanvasHandle } from '@/src/lib/canvas/canvasTypes';
 import { useBranchClipboard } from '@/src/lib/editor/clipboard/useBranchClipboard';
 import { useCanEdit, useEditor, useEditorState, useThemeId } from '@/src/lib/editor/editorContext';
 import { handleTap } from '@/src/lib/editor/handleTap';
@@ -17,25 +17,31 @@ import type { EditorInsets } from './editorMetrics';
 interface EditorCanvasProps {
   canvasRef: RefObject<MapCanvasHandle | null>;
   insets: EditorInsets;
-  peers: PeerSelection[];
 }
 
-/** Connects the canvas to the editor's state and commands. */
-export function EditorCanvas({ canvasRef, insets, peers }: EditorCanvasProps): ReactElement {
-  const editor = useEditor();
-  const state = useEditorState((editorState) => editorState);
-  const themeId = useThemeId();
-  const canEdit = useCanEdit();
-  const clipboard = useBranchClipboard();
-  const [initialCamera] = useState(editor.camera);
+/** Handles reveal requests and keys. It is a component of its own so that they do not re-render the canvas. */
+function CanvasNavigation({ canvasRef }: Pick<EditorCanvasProps, 'canvasRef'>): null {
   useRevealRequest(({ topicId, alignment }) => {
     if (alignment === 'nearest') canvasRef.current?.revealTopic(topicId);
     else canvasRef.current?.centerTopic(topicId, { fitChildren: alignment === 'fitChildren' });
   });
   useEditorKeys((topicId, direction) => canvasRef.current?.getNeighborId(topicId, direction));
+  return null;
+}
+
+/** Connects the canvas to the editor's state and commands. */
+export function EditorCanvas({ canvasRef, insets }: EditorCanvasProps): ReactElement {
+  const editor = useEditor();
+  const isTyping = useEditorState((state) => state.draft !== null);
+  const isConnecting = useEditorState((state) => state.connect !== null);
+  const isStyling = useEditorState((state) => state.sheet?.kind === 'style');
+  const themeId = useThemeId();
+  const canEdit = useCanEdit();
+  const clipboard = useBranchClipboard();
+  const [initialCamera] = useState(editor.camera);
 
   const previewSheetHeight = useWindowDimensions().height * PREVIEW_SHEET_HEIGHT_FRACTION;
-  const bottom = state.sheet?.kind === 'style' ? previewSheetHeight : insets.bottom;
+  const bottom = isStyling ? previewSheetHeight : insets.bottom;
   const canvasInsets = useMemo(() => ({ top: insets.top, bottom }), [insets.top, bottom]);
 
   function handleDrop(topicId: string, action: DropAction): boolean {
@@ -49,22 +55,20 @@ export function EditorCanvas({ canvasRef, insets, peers }: EditorCanvasProps): R
   }
 
   return (
-    <MapCanvas
-      ref={canvasRef}
-      document={editor.document}
-      themeId={themeId}
-      insets={canvasInsets}
-      foldOverrides={state.foldOverrides}
-      focusTopicId={state.focusTopicId}
-      selectedTopicId={state.selectedTopicId}
-      selectedConnectionId={state.selectedConnectionId}
-      draft={state.draft}
-      peers={peers}
-      initialCamera={initialCamera}
-      onCameraSettle={editor.saveView}
-      onTap={(target, isRepeat) => handleTap(editor, target, isRepeat)}
-      onLongPress={state.connect ? undefined : (topicId) => showTopicMenu(editor, clipboard, topicId)}
-      onDrop={canEdit && !state.draft && !state.connect ? handleDrop : undefined}
-    />
+    <>
+      <MapCanvas
+        ref={canvasRef}
+        document={editor.document}
+        viewStore={editor.store}
+        themeId={themeId}
+        insets={canvasInsets}
+        initialCamera={initialCamera}
+        onCameraSettle={editor.saveView}
+        onTap={(target, isRepeat) => handleTap(editor, target, isRepeat)}
+        onLongPress={isConnecting ? undefined : (topicId) => showTopicMenu(editor, clipboard, topicId)}
+        onDrop={canEdit && !isTyping && !isConnecting ? handleDrop : undefined}
+      />
+      <CanvasNavigation canvasRef={canvasRef} />
+    </>
   );
 }

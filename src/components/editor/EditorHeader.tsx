@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getMapTheme } from '@/constants/mapThemes';
 import { colors, effects, sizes, spacing } from '@/constants/tokens';
-import type { PeerSelection } from '@/src/lib/canvas/canvasTypes';
 import { useEditor, useSessionStatus, useThemeId } from '@/src/lib/editor/editorContext';
 import { useMapMenu } from '@/src/lib/editor/useMapMenu';
 import { navigateBack } from '@/src/lib/navigation';
@@ -16,7 +15,7 @@ import { PresenceAvatars } from '../share/PresenceAvatars';
 import { Touchable } from '../Touchable';
 import { EDITOR_HEADER_HEIGHT } from './editorMetrics';
 
-export const EditorHeader = memo(function EditorHeader({ peers }: { peers: PeerSelection[] }): ReactElement {
+export const EditorHeader = memo(function EditorHeader(): ReactElement {
   const editor = useEditor();
   const safeArea = useSafeAreaInsets();
   const title = useSessionStatus((status) => status.map?.title ?? '');
@@ -43,7 +42,7 @@ export const EditorHeader = memo(function EditorHeader({ peers }: { peers: PeerS
             {title}
           </AppText>
         </Touchable>
-        <PresenceAvatars peers={peers} />
+        <PresenceAvatars />
         <IconButton icon="search-outline" label="Search this map" onPress={startSearch} />
         <IconButton icon="ellipsis-horizontal" label="Map menu" onPress={showMapMenu} />
       </View>

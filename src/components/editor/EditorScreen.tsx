@@ -12,9 +12,10 @@ import { useExitOnAccessLoss } from '@/src/lib/editor/useExitOnAccessLoss';
 import { useLaunchAction } from '@/src/lib/editor/useLaunchAction';
 import { useOpenEditor } from '@/src/lib/editor/useOpenEditor';
 import { documentIdSchema } from '@/src/lib/model/api/endpoint';
-import { usePresence } from '@/src/lib/sharing/usePresence';
 
+import { DeferredMount } from '../DeferredMount';
 import { Presentation } from '../present/Presentation';
+import { PresenceSync } from '../share/PresenceSync';
 import { EditorPlaceholder } from './EditorPlaceholder';
 import { EditorWorkspace } from './EditorWorkspace';
 
@@ -24,9 +25,8 @@ function LoadedEditor(): ReactElement {
   const isPresenting = useEditorState((state) => state.isPresenting);
   // A presentation fixes its slides when it starts, so it waits for the whole map.
   const isComplete = useSessionStatus((status) => status.isComplete);
-  const peers = usePresence();
   useLaunchAction();
-  if (!isPresenting || !isComplete) return <EditorWorkspace peers={peers} />;
+  if (!isPresenting || !isComplete) return <EditorWorkspace />;
   return (
     <Presentation
       document={editor.document}
@@ -40,12 +40,20 @@ function EditorContent(): ReactElement {
   const phase = useSessionStatus((status) => status.phase);
   const title = useSessionStatus((status) => status.map?.title);
   useExitOnAccessLoss();
-  return phase === 'ready' ? <LoadedEditor /> : <EditorPlaceholder phase={phase} title={title} />;
+  if (phase !== 'ready') return <EditorPlaceholder phase={phase} title={title} />;
+  return (
+    <>
+      <LoadedEditor />
+      <DeferredMount>
+        <PresenceSync />
+      </DeferredMount>
+    </>
+  );
 }
 
-function MapEditor({ mapId }: { mapId: string }): ReactElement {
+function MapEditor({ mapId }: { mapId: string }): ReactElement | null {
   const editor = useOpenEditor(mapId);
-  if (!editor) return <EditorPlaceholder phase="loading" />;
+  if (!editor) return null;
   return (
     <EditorContext value={editor}>
       <EditorContent />

@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
 
-import type { PeerSelection } from '@/src/lib/canvas/canvasTypes';
 import { useEditor, useEditorState } from '@/src/lib/editor/editorContext';
 
 import { ExportSheet } from '../export/ExportSheet';
@@ -13,11 +12,7 @@ import { MoveToSheet } from './MoveToSheet';
 import { ThemeSheet } from './style/ThemeSheet';
 import { TopicStyleSheet } from './style/TopicStyleSheet';
 
-export const EditorSheets = memo(function EditorSheets({
-  peers,
-}: {
-  peers: PeerSelection[];
-}): ReactElement | null {
+export const EditorSheets = memo(function EditorSheets(): ReactElement | null {
   const { closeSheet } = useEditor();
   const sheet = useEditorState((state) => state.sheet);
   switch (sheet?.kind) {
@@ -39,7 +34,7 @@ export const EditorSheets = memo(function EditorSheets({
     case 'theme':
       return <ThemeSheet onClose={closeSheet} />;
     case 'share':
-      return <ShareSheet peers={peers} onClose={closeSheet} />;
+      return <ShareSheet onClose={closeSheet} />;
     case 'export':
       return <ExportSheet onClose={closeSheet} />;
     case 'slides':

@@ -4,10 +4,11 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/constants/tokens';
-import type { MapCanvasHandle, PeerSelection } from '@/src/lib/canvas/canvasTypes';
+import type { MapCanvasHandle } from '@/src/lib/canvas/canvasTypes';
 import { useKeyboardHeight } from '@/src/lib/device/useKeyboardHeight';
 import { useEditorState } from '@/src/lib/editor/editorContext';
 
+import { DeferredMount } from '../DeferredMount';
 import { SyncChip } from '../sync/SyncChip';
 import { ConnectBar } from './ConnectBar';
 import { EditorCanvas } from './EditorCanvas';
@@ -32,7 +33,7 @@ function BottomPanel({ onFit }: { onFit: () => void }): ReactElement {
   return isConnecting ? <ConnectBar /> : <EditorControls onFit={onFit} />;
 }
 
-export function EditorWorkspace({ peers }: { peers: PeerSelection[] }): ReactElement {
+export function EditorWorkspace(): ReactElement {
   const safeArea = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const view = useEditorState((state) => state.view);
@@ -48,27 +49,29 @@ export function EditorWorkspace({ peers }: { peers: PeerSelection[] }): ReactEle
     <View style={styles.workspace}>
       <View aria-hidden={isSheetOpen} style={styles.workspace}>
         <View style={styles.top}>
-          <EditorHeader peers={peers} />
+          <EditorHeader />
           {isFocused && <FocusBreadcrumb />}
           <View style={styles.syncStatus}>
             <SyncChip />
           </View>
         </View>
         {view === 'canvas' ? (
-          <EditorCanvas canvasRef={canvasRef} insets={insets} peers={peers} />
+          <EditorCanvas canvasRef={canvasRef} insets={insets} />
         ) : (
-          <OutlineView insets={insets} peers={peers} />
+          <OutlineView insets={insets} />
         )}
-        <KeyboardStickyView offset={{ opened: safeArea.bottom }} style={styles.bottom}>
-          <View
-            style={styles.panel}
-            onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
-          >
-            <BottomPanel onFit={() => canvasRef.current?.fitToContent()} />
-          </View>
-        </KeyboardStickyView>
+        <DeferredMount>
+          <KeyboardStickyView offset={{ opened: safeArea.bottom }} style={styles.bottom}>
+            <View
+              style={styles.panel}
+              onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
+            >
+              <BottomPanel onFit={() => canvasRef.current?.fitToContent()} />
+            </View>
+          </KeyboardStickyView>
+        </DeferredMount>
       </View>
-      <EditorSheets peers={peers} />
+      <EditorSheets />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MapCanvasHandle } from '@/src/lib/canvas/canvasTypes';
+import { useCanvasViewStore } from '@/src/lib/canvas/useCanvasViewStore';
 import type { MapDocument } from '@/src/lib/model/mapDocument';
 import { DEFAULT_THEME_ID } from '@/src/lib/model/mapInfo';
 import { ROOT_TOPIC_ID } from '@/src/lib/model/records';
@@ -18,6 +19,7 @@ export function PreviewCanvas({ document, title }: { document: MapDocument; titl
     () => new Map(document.getChildIds(ROOT_TOPIC_ID).map((topicId) => [topicId, true])),
     [document],
   );
+  const viewStore = useCanvasViewStore({ foldOverrides });
   useEffect(() => canvasRef.current?.fitToContent(), [width]);
   return (
     <View
@@ -33,7 +35,7 @@ export function PreviewCanvas({ document, title }: { document: MapDocument; titl
           document={document}
           themeId={DEFAULT_THEME_ID}
           insets={NO_INSETS}
-          foldOverrides={foldOverrides}
+          viewStore={viewStore}
           isInteractive={false}
         />
       </View>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '@/constants/tokens';
 import type { ListedMap } from '@/src/lib/maps/useMaps';
-import { useMapThumbnail } from '@/src/lib/maps/useMapThumbnail';
+import { usePendingThumbnail } from '@/src/lib/maps/usePendingThumbnail';
 
 import { AppText } from '../AppText';
 import { Divider } from '../Card';
@@ -24,13 +24,20 @@ interface MapRowProps {
   onMenu: () => void;
 }
 
+function PendingMapThumbnail({ map }: { map: ListedMap }): ReactElement {
+  return <MapThumbnail thumbnail={usePendingThumbnail(map)} themeId={map.themeId} />;
+}
+
 /** A row of My Maps or the Trash. */
 export function MapRow({ map, caption, captionPrefix, badge, onPress, onMenu }: MapRowProps): ReactElement {
-  const thumbnail = useMapThumbnail(map);
   return (
     <View testID="map-row" style={styles.row}>
       <Touchable onPress={onPress} onLongPress={onMenu} style={styles.main}>
-        <MapThumbnail thumbnail={thumbnail} themeId={map.themeId} />
+        {map.isPending ? (
+          <PendingMapThumbnail map={map} />
+        ) : (
+          <MapThumbnail thumbnail={map.thumbnail} themeId={map.themeId} />
+        )}
         <View style={styles.details}>
           <View style={styles.texts}>
             <AppText variant="rowTitle" numberOfLines={2}>

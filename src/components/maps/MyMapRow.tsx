@@ -1,12 +1,13 @@
-import { router } from 'expo-router';
 import { memo, useEffect, useRef, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { colors, spacing } from '@/constants/tokens';
 import { useUserId } from '@/src/lib/account/session';
+import { navigateToMap } from '@/src/lib/maps/navigateToMap';
 import type { MapActions } from '@/src/lib/maps/useMapActions';
 import type { ListedMap } from '@/src/lib/maps/useMaps';
+import { useSyncEngine } from '@/src/lib/mapSync/syncContext';
 import { formatEditTime } from '@/src/lib/model/mapList';
 import { ROLE_LABELS } from '@/src/lib/model/sharing/members';
 import { showMenu } from '@/src/lib/overlays/dialogs';
@@ -25,6 +26,7 @@ interface MyMapRowProps {
 
 export const MyMapRow = memo(function MyMapRow({ map, now, actionsRef }: MyMapRowProps): ReactElement {
   const role = map.roles[useUserId()] ?? 'viewer';
+  const engine = useSyncEngine();
   const isOwner = role === 'owner';
   const swipeableRef = useRef<SwipeableMethods>(null);
   const isSwipingRef = useRef(false);
@@ -42,7 +44,7 @@ export const MyMapRow = memo(function MyMapRow({ map, now, actionsRef }: MyMapRo
 
   function openMap(): void {
     // A swipe with a mouse also ends in a press.
-    if (!isSwipingRef.current) router.navigate(`/map/${map.id}`);
+    if (!isSwipingRef.current) void navigateToMap(engine, map.id);
   }
 
   function showRowMenu(): void {

@@ -8,7 +8,7 @@ import { Button } from '../Button';
 import { Notice } from '../Notice';
 
 export function RecoveredNotice(): ReactElement | null {
-  const { recoveredCount } = useSyncSummary();
+  const recoveredCount = useSyncSummary((summary) => summary.recoveredCount);
   if (recoveredCount === 0) return null;
   return (
     <Notice

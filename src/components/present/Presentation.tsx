@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '@/constants/tokens';
 import type { MapCanvasHandle } from '@/src/lib/canvas/canvasTypes';
+import { useCanvasViewStore } from '@/src/lib/canvas/useCanvasViewStore';
 import { useBackHandler } from '@/src/lib/device/backHandler';
 import type { MapDocument } from '@/src/lib/model/mapDocument';
 import { getTopicLabel } from '@/src/lib/model/text';
@@ -41,6 +42,7 @@ interface PresentationProps {
 export function Presentation({ document, themeId, onExit }: PresentationProps): ReactElement {
   const [state, stepSlides] = usePresentation(document);
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
+  const viewStore = useCanvasViewStore({ foldOverrides: state.foldOverrides });
   const canvasRef = useRef<MapCanvasHandle>(null);
   // Releasing a wake lock that the system never granted would otherwise reject.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -74,7 +76,7 @@ export function Presentation({ document, themeId, onExit }: PresentationProps): 
               document={document}
               themeId={themeId}
               insets={insets}
-              foldOverrides={state.foldOverrides}
+              viewStore={viewStore}
               spotlightTopicId={state.topicId}
               isInteractive={false}
             />

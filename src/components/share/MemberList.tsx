@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/src/components/Card';
 import { Section } from '@/src/components/Section';
 import { SkeletonRows } from '@/src/components/SkeletonRows';
-import type { PeerSelection } from '@/src/lib/canvas/canvasTypes';
+import { useEditorState } from '@/src/lib/editor/editorContext';
 import { useSessionStatus } from '@/src/lib/editor/editorContext';
 import type { MapInfo } from '@/src/lib/model/mapInfo';
 import type { Invitation } from '@/src/lib/model/sharing/invitations';
@@ -14,11 +14,11 @@ import { MemberRow } from './MemberRow';
 
 interface MemberListProps {
   map: MapInfo;
-  peers: readonly PeerSelection[];
   invitations?: Invitation[];
 }
 
-export function MemberList({ map, peers, invitations = [] }: MemberListProps): ReactElement | null {
+export function MemberList({ map, invitations = [] }: MemberListProps): ReactElement | null {
+  const peers = useEditorState((state) => state.peers);
   const members = useMembers(map.id);
   const isOffline = useSessionStatus((status) => status.isOffline);
   if (members.length === 0) return isOffline ? null : <SkeletonRows label="Loading members" rowCount={2} />;

@@ -5,8 +5,8 @@ import { colors, radii, sizes, spacing } from '@/constants/tokens';
 import { AppText, COMPACT_MAX_FONT_SCALE } from '@/src/components/AppText';
 import { Avatar } from '@/src/components/Avatar';
 import { Touchable } from '@/src/components/Touchable';
-import type { PeerSelection } from '@/src/lib/canvas/canvasTypes';
-import { useEditor } from '@/src/lib/editor/editorContext';
+import type { PeerSelection } from '@/src/lib/canvas/canvasView';
+import { useEditor, useEditorState } from '@/src/lib/editor/editorContext';
 import type { Topic } from '@/src/lib/model/records';
 import { getTopicLabel } from '@/src/lib/model/text';
 import { showMenu } from '@/src/lib/overlays/dialogs';
@@ -24,8 +24,9 @@ function PeerAvatar({ peer, offsetX }: { peer: PeerSelection; offsetX: number })
 }
 
 /** Two overlapping avatars at most, so that each keeps a full touch target. Further peers are in a menu. */
-export function PresenceAvatars({ peers }: { peers: readonly PeerSelection[] }): ReactElement | null {
+export function PresenceAvatars(): ReactElement | null {
   const editor = useEditor();
+  const peers = useEditorState((state) => state.peers);
   const [firstPeer, secondPeer, ...hiddenPeers] = peers;
   if (!firstPeer) return null;
 

@@ -12,6 +12,7 @@ import { LogoMark } from '@/src/components/LogoMark';
 import { Presentation } from '@/src/components/present/Presentation';
 import { Touchable } from '@/src/components/Touchable';
 import type { CanvasTarget, MapCanvasHandle } from '@/src/lib/canvas/canvasTypes';
+import { useCanvasViewStore } from '@/src/lib/canvas/useCanvasViewStore';
 import { toggleFoldOverride } from '@/src/lib/model/folding';
 import { ROOT_TOPIC_ID } from '@/src/lib/model/records';
 import { foldLargeBranches, type PublicMap } from '@/src/lib/model/sharing/publicMap';
@@ -30,6 +31,7 @@ export function PublicMapViewer({
   const canvasRef = useRef<MapCanvasHandle>(null);
   const [selectedTopicId, setSelectedTopicId] = useState<string | null>(null);
   const [foldOverrides, setFoldOverrides] = useState(() => foldLargeBranches(document));
+  const viewStore = useCanvasViewStore({ selectedTopicId, foldOverrides });
   const [isPresenting, setIsPresenting] = useState(false);
   const safeArea = useSafeAreaInsets();
   const controlsBottom = Math.max(safeArea.bottom, spacing.lg);
@@ -68,8 +70,7 @@ export function PublicMapViewer({
             document={document}
             themeId={themeId}
             insets={insets}
-            foldOverrides={foldOverrides}
-            selectedTopicId={selectedTopicId}
+            viewStore={viewStore}
             onTap={handleTap}
           />
         </View>

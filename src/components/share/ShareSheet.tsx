@@ -5,7 +5,6 @@ import { AppText } from '@/src/components/AppText';
 import { Button } from '@/src/components/Button';
 import { Notice } from '@/src/components/Notice';
 import { Sheet } from '@/src/components/Sheet';
-import type { PeerSelection } from '@/src/lib/canvas/canvasTypes';
 import { useSessionStatus } from '@/src/lib/editor/editorContext';
 import { useMapActions } from '@/src/lib/maps/useMapActions';
 import type { MapInfo } from '@/src/lib/model/mapInfo';
@@ -17,27 +16,26 @@ import { PublicLinkSection } from './PublicLinkSection';
 
 interface ContentProps {
   map: MapInfo;
-  peers: readonly PeerSelection[];
 }
 
-function OwnerContent({ map, peers }: ContentProps): ReactElement {
+function OwnerContent({ map }: ContentProps): ReactElement {
   const invitations = useInvitations(map.id);
   return (
     <>
       <InviteForm />
-      <MemberList map={map} peers={peers} invitations={invitations} />
+      <MemberList map={map} invitations={invitations} />
       <PublicLinkSection map={map} />
     </>
   );
 }
 
-function MemberContent({ map, peers }: ContentProps): ReactElement {
+function MemberContent({ map }: ContentProps): ReactElement {
   const { leaveMap } = useMapActions();
   const leave = useMutation({ mutationFn: () => leaveMap(map) });
   return (
     <>
       <AppText tone="secondary">Only the owner can invite people, change roles or publish this map.</AppText>
-      <MemberList map={map} peers={peers} />
+      <MemberList map={map} />
       <PublicLinkSection map={map} />
       <Button
         label="Leave map"
@@ -52,11 +50,10 @@ function MemberContent({ map, peers }: ContentProps): ReactElement {
 }
 
 interface ShareSheetProps {
-  peers: readonly PeerSelection[];
   onClose: () => void;
 }
 
-export function ShareSheet({ peers, onClose }: ShareSheetProps): ReactElement {
+export function ShareSheet({ onClose }: ShareSheetProps): ReactElement {
   const map = useSessionStatus((status) => status.map);
   const isOwner = useSessionStatus(({ role }) => role === 'owner');
   const isOffline = useSessionStatus((status) => status.isOffline);
@@ -71,7 +68,7 @@ export function ShareSheet({ peers, onClose }: ShareSheetProps): ReactElement {
           message="Reconnect to change who can open this map."
         />
       )}
-      {map && <Content map={map} peers={peers} />}
+      {map && <Content map={map} />}
     </Sheet>
   );
 }

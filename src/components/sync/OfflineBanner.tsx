@@ -5,8 +5,8 @@ import { useSyncSummary } from '@/src/lib/mapSync/syncContext';
 import { formatCount } from '@/src/lib/model/text';
 
 export function OfflineBanner(): ReactElement | null {
-  const { isOffline, pendingCount } = useSyncSummary();
-  if (!isOffline) return null;
+  const pendingCount = useSyncSummary((summary) => (summary.isOffline ? summary.pendingCount : null));
+  if (pendingCount === null) return null;
   const message =
     pendingCount > 0
       ? `${formatCount(pendingCount, 'change')} will sync when you reconnect.`

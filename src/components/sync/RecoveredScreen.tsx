@@ -15,7 +15,8 @@ import { RecoveredEditCard } from './RecoveredEditCard';
 export function RecoveredScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const edits = useRecoveredEdits();
-  const { overLimitMaps, recoveredCount } = useSyncSummary();
+  const overLimitMaps = useSyncSummary((summary) => summary.overLimitMaps);
+  const recoveredCount = useSyncSummary((summary) => summary.recoveredCount);
   if (recoveredCount === 0) {
     return (
       <Screen kind="stack" title="Recovered">

@@ -36,7 +36,8 @@ function StatusChip({ icon, label, tone = 'warning' }: StatusChipProps): ReactEl
 /** The open map's sync state. Draws nothing while all is well. */
 export function SyncChip(): ReactElement | null {
   const { mapId } = useEditor();
-  const { isStorageFull, overLimitMaps } = useSyncSummary();
+  const isStorageFull = useSyncSummary((summary) => summary.isStorageFull);
+  const isOverLimit = useSyncSummary((summary) => summary.overLimitMaps.some(({ id }) => id === mapId));
   const pendingCount = useSessionStatus((status) => status.pendingCount);
   const isOffline = useSessionStatus((status) => status.isOffline);
   const isComplete = useSessionStatus((status) => status.isComplete);
@@ -48,7 +49,7 @@ export function SyncChip(): ReactElement | null {
     return <StatusChip icon="cloud-download-outline" tone="secondary" label="Loading topics" />;
   if (pendingCount === 0)
     return isOffline ? <StatusChip icon="cloud-offline-outline" label="You're offline" /> : null;
-  if (overLimitMaps.some(({ id }) => id === mapId)) {
+  if (isOverLimit) {
     return <StatusChip icon="hourglass-outline" label="Waiting for room in your plan" />;
   }
   if (!isOffline && !isSyncSlow) return null;

@@ -1,10 +1,11 @@
-import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/constants/tokens';
 import { AppText } from '@/src/components/AppText';
 import { Touchable } from '@/src/components/Touchable';
+import { navigateToMap } from '@/src/lib/maps/navigateToMap';
+import { useSyncEngine } from '@/src/lib/mapSync/syncContext';
 import { RECORD_DEFAULTS } from '@/src/lib/model/records';
 import { PRIORITY_LABELS } from '@/src/lib/model/taskPriority';
 import { getTopicLabel } from '@/src/lib/model/text';
@@ -28,6 +29,7 @@ export const MyTaskRow = memo(function MyTaskRow({
   isLast,
   ...task
 }: MyTaskRowProps): ReactElement {
+  const engine = useSyncEngine();
   const toggleTask = useTaskToggle();
   const { mapId, mapTitle, topicId, priority, done } = task;
   const title = getTopicLabel(task.topicText);
@@ -45,7 +47,7 @@ export const MyTaskRow = memo(function MyTaskRow({
       </Touchable>
       <Touchable
         accessibilityHint="Opens the topic on its map"
-        onPress={() => router.navigate({ pathname: '/map/[id]', params: { id: mapId, topic: topicId } })}
+        onPress={() => void navigateToMap(engine, mapId, topicId)}
         style={styles.summary}
       >
         <View style={styles.texts}>

@@ -16,7 +16,7 @@ import { MyTaskList } from './MyTaskList';
 
 export function MyTasksScreen(): ReactElement {
   const { tasks, hasFailed, isFetching, refreshTasks } = useMyTasks({ isPolling: useIsFocused() });
-  const { isOffline } = useSyncSummary();
+  const isOffline = useSyncSummary((summary) => summary.isOffline);
   const hasTasks = tasks !== undefined && tasks.length > 0;
 
   function renderContent(): ReactElement {

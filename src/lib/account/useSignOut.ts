@@ -26,7 +26,8 @@ const EVERYWHERE_MESSAGE = 'This device signs out now. Signing out your other de
 
 /** Names what exists only on this device, or returns null when sign-out loses nothing. */
 function useLossWarning(): string | null {
-  const { pendingCount, recoveredCount } = useSyncSummary();
+  const pendingCount = useSyncSummary((summary) => summary.pendingCount);
+  const recoveredCount = useSyncSummary((summary) => summary.recoveredCount);
   const losses = [
     { count: pendingCount, noun: 'unsent change' },
     { count: useUnsentUploadCount(), noun: 'unsent file' },

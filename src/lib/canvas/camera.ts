@@ -83,6 +83,13 @@ export function getVisibleRect({ x, y, scale }: CameraState, viewport: Size): Re
   return getFrameRect({ x, y, width: viewport.width / scale, height: viewport.height / scale });
 }
 
+/** The visible rectangle without the parts behind the insets. */
+export function getUncoveredRect(camera: CameraState, viewport: Viewport): Rect {
+  const rect = getVisibleRect(camera, viewport);
+  const top = rect.top + viewport.insetTop / camera.scale;
+  return { ...rect, top, bottom: rect.bottom - viewport.insetBottom / camera.scale };
+}
+
 export function getUncoveredSize({ width, height, insetTop, insetBottom }: Viewport): Size {
   return {
     width: Math.max(1, width - 2 * CONTENT_PADDING),

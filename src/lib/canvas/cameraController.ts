@@ -5,6 +5,7 @@ import { getRevealingCamera, isSameCamera, type Viewport } from './camera';
 import { getFitCamera, getInitialCamera, getSlideCamera, getTopicCamera } from './cameraTargets';
 import type { CameraState, Direction, MapCanvasHandle } from './canvasTypes';
 import { findNeighborId } from './neighbors';
+import type { SceneSettings } from './sceneSettings';
 import type { SceneStore } from './sceneStore';
 
 /** Camera moves that the app starts, as opposed to the user's fingers. */
@@ -32,6 +33,19 @@ export class CameraController implements MapCanvasHandle {
     });
   }
 
+  /** Follows the focus, the selection and the topic being typed, until the returned function is called. */
+  followSettings(isCameraRestored: boolean): () => void {
+    // A restored camera takes precedence over the selection that was restored with it.
+    const selectedTopicId = isCameraRestored ? this.store.settings.selectedTopicId : null;
+    let previous: SceneSettings = { ...this.store.settings, selectedTopicId, draft: null };
+    const handleCommit = (): void => {
+      this.followChanges(previous, this.store.settings);
+      previous = this.store.settings;
+    };
+    handleCommit();
+    return this.store.commits.subscribe(handleCommit);
+  }
+
   fitToContent(): void {
     this.animateTo(getFitCamera(this.store.layout, this.store.settings.viewport));
   }
@@ -55,18 +69,30 @@ export class CameraController implements MapCanvasHandle {
     if (target !== destination) this.animateTo(target);
   }
 
+  getNeighborId(topicId: string, direction: Direction): string | null {
+    return findNeighborId(this.store.layout, topicId, direction);
+  }
+
+  private followChanges(previous: SceneSettings, current: SceneSettings): void {
+    const { focusTopicId, selectedTopicId, draft, viewport } = current;
+    if (focusTopicId !== previous.focusTopicId) {
+      if (focusTopicId !== null) this.fitToContent();
+      else if (previous.focusTopicId !== null) this.centerTopic(previous.focusTopicId);
+    }
+    if (selectedTopicId && selectedTopicId !== previous.selectedTopicId) this.revealTopic(selectedTopicId);
+    const hasViewportChanged = viewport !== previous.viewport;
+    if (selectedTopicId && hasViewportChanged) this.keepTopicVisible(selectedTopicId, previous.viewport);
+    if (draft && (draft !== previous.draft || hasViewportChanged)) this.revealTopic(draft.topicId);
+  }
+
   /** After a rotation or when a sheet opens, reveals the topic again if it was visible in `previousViewport`. */
-  keepTopicVisible(topicId: string, previousViewport: Viewport): void {
+  private keepTopicVisible(topicId: string, previousViewport: Viewport): void {
     const placed = this.store.layout.getPlacedTopic(topicId);
     if (!placed) return;
     const destination = this.getDestination();
     const wasVisible =
       getRevealingCamera(getBoundingRect(placed), destination, previousViewport) === destination;
     if (wasVisible) this.revealTopic(topicId);
-  }
-
-  getNeighborId(topicId: string, direction: Direction): string | null {
-    return findNeighborId(this.store.layout, topicId, direction);
   }
 
   /** Where the camera will be once the running animation, if any, has ended. */

@@ -1,8 +1,9 @@
 import type { Ref } from 'react';
 
 import type { Placement } from '@/src/lib/model/commands/placement';
-import type { FoldOverrides } from '@/src/lib/model/folding';
 import type { MapDocument } from '@/src/lib/model/mapDocument';
+
+import type { CanvasViewStore } from './canvasView';
 
 /** (x, y) is the map point at the centre of the viewport. The root's centre is the map's origin. */
 export interface CameraState {
@@ -27,13 +28,6 @@ export type DropAction =
   /** `offset` is measured from the centre of the topic's parent. */
   | { kind: 'position'; offset: { x: number; y: number } };
 
-export interface PeerSelection {
-  userId: string;
-  name: string;
-  color: string;
-  topicId: string | null;
-}
-
 export type Direction = 'up' | 'down' | 'left' | 'right';
 
 export interface MapCanvasHandle {
@@ -50,18 +44,10 @@ export interface MapCanvasProps {
   ref?: Ref<MapCanvasHandle>;
   /** The canvas subscribes to it. */
   document: MapDocument;
+  viewStore: CanvasViewStore;
   themeId: string;
   /** Parts of the viewport that the header, the toolbar or the keyboard cover. */
   insets: { top: number; bottom: number };
-  foldOverrides?: FoldOverrides;
-  /** Draws only this topic's branch. */
-  focusTopicId?: string | null;
-  /** Kept at its screen position when the layout changes, and panned into view when the selection changes. */
-  selectedTopicId?: string | null;
-  selectedConnectionId?: string | null;
-  /** Text being typed. It is drawn in place of the stored text, and its topic is kept inside `insets`. */
-  draft?: { topicId: string; text: string } | null;
-  peers?: readonly PeerSelection[];
   /** Dims everything except this topic and its children. */
   spotlightTopicId?: string | null;
   /** Defaults to true. A presentation handles its own gestures. */

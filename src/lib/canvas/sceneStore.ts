@@ -1,18 +1,20 @@
-import type { MapTheme } from '@/constants/mapThemes';
+import { shallow } from 'zustand/shallow';
+
 import { ChangeEmitter } from '@/src/lib/model/changeEmitter';
 import { getConnectionCurves, type ConnectionCurve } from '@/src/lib/model/layout/connectionCurve';
 import { getContentBounds } from '@/src/lib/model/layout/contentBounds';
 import { containsRect, inflateRect, sortByDistance, type Rect } from '@/src/lib/model/layout/geometry';
 import type { PlacedTopic } from '@/src/lib/model/layout/layoutNode';
-import { MapLayout, type LayoutOptions } from '@/src/lib/model/layout/mapLayout';
+import { MapLayout } from '@/src/lib/model/layout/mapLayout';
 import type { MapDocument } from '@/src/lib/model/mapDocument';
 
-import { getVisibleRect, isSameCamera, type Viewport } from './camera';
+import { getUncoveredRect, getVisibleRect, isSameCamera } from './camera';
 import { getInitialCamera } from './cameraTargets';
 import type { CameraState } from './canvasTypes';
 import { anchorLayout } from './layoutAnchor';
 import { deferMounts, deferOffScreenWork, MOUNT_BUDGETS } from './mountBudget';
 import { buildScene, getRenderScale, type Scene } from './scene';
+import { requiresLayout, requiresRedraw, type SceneSettings } from './sceneSettings';
 
 /** Screen points that are drawn beyond each edge of the viewport. */
 export const SCENE_MARGIN = 160;
@@ -23,32 +25,35 @@ const MAX_ENLARGEMENT = 1.4;
 const MIN_MOVING_MOUNT_SCALE = 0.5;
 const SETTLE_DELAY_MS = 120;
 
-export interface SceneSettings {
-  layoutOptions: LayoutOptions;
-  viewport: Viewport;
-  theme: MapTheme;
-  selectedTopicId: string | null;
-  spotlightTopicId: string | null;
-}
-
 interface SceneSnapshot {
   scene: Scene;
   /** Follows the camera's scale only once the camera has settled. */
   renderScale: number;
+  settings: SceneSettings;
 }
 
-/** Keeps the scene around the camera up to date with the document, spreading mounts over frames. */
+/**
+ * Keeps the scene around the camera up to date with the document, spreading mounts over frames.
+ * Changes are applied when the layout or the snapshot is next read, so those of one event share one layout.
+ */
 export class SceneStore {
-  readonly layout: MapLayout;
   /** The JavaScript thread's copy of the camera. */
   camera: CameraState;
+  /** Emitted by the view once it has rendered a new snapshot. */
+  readonly commits = new ChangeEmitter();
+  private readonly mapLayout: MapLayout;
   /** Relative to the layout's origin. */
   private reportedCamera: CameraState;
   private curves: ConnectionCurve[];
   /** The snapshot's scene before any of its topics were deferred. */
   private completeScene: Scene;
   private snapshot: SceneSnapshot;
-  private revision: number;
+  private revision = 0;
+  /** The last document revision whose changed topics were invalidated in the layout. */
+  private documentRevision: number;
+  private hasDocumentChanged = false;
+  /** Topics off screen may still be drawn as they were before the last edit. */
+  private hasOutdatedTopics = false;
   private isMoving = false;
   private isPinching = false;
   private preferredAnchor: PlacedTopic | undefined;
@@ -62,34 +67,42 @@ export class SceneStore {
     public settings: SceneSettings,
     savedCamera?: CameraState,
   ) {
-    this.layout = new MapLayout(document, settings.layoutOptions);
-    this.revision = document.revision;
-    this.curves = getConnectionCurves(this.layout);
-    this.camera = getInitialCamera(this.layout, settings.viewport, savedCamera);
+    this.mapLayout = new MapLayout(document, settings);
+    this.documentRevision = document.revision;
+    this.curves = getConnectionCurves(this.mapLayout);
+    this.camera = getInitialCamera(this.mapLayout, settings.viewport, savedCamera);
     this.reportedCamera = this.camera;
     this.completeScene = this.buildCompleteScene();
-    this.snapshot = {
-      scene: deferOffScreenWork(this.completeScene, [], this.getRegion(0)),
-      renderScale: getRenderScale(this.camera.scale),
-    };
+    this.snapshot = this.createSnapshot(deferOffScreenWork(this.completeScene, [], this.getRegion(0)));
   }
 
-  getSnapshot = (): SceneSnapshot => this.snapshot;
+  get layout(): MapLayout {
+    this.applyPendingChanges();
+    return this.mapLayout;
+  }
+
+  getSnapshot(): SceneSnapshot {
+    this.applyPendingChanges();
+    return this.snapshot;
+  }
+
+  /** Increases whenever `getSnapshot` would return a new snapshot, without computing it. */
+  getRevision = (): number => this.revision;
 
   subscribe = this.changes.subscribe;
 
   /** Follows the document until the returned function is called. */
   connect(onCameraSettle: (camera: CameraState) => void): () => void {
-    const { document } = this.layout;
+    const { document } = this.mapLayout;
     this.onCameraSettle = onCameraSettle;
-    if (this.revision !== document.revision) {
-      this.layout.invalidateAll();
-      this.handleLayoutChange();
+    if (this.documentRevision !== document.revision) {
+      this.mapLayout.invalidateAll();
+      this.handleDocumentChange();
     }
     this.scheduleSettle();
     const unsubscribe = document.subscribe(({ topicIds, parentIds }) => {
-      this.layout.invalidateTopics([...topicIds, ...parentIds]);
-      this.handleLayoutChange();
+      this.mapLayout.invalidateTopics([...topicIds, ...parentIds]);
+      this.handleDocumentChange();
     });
     return () => {
       unsubscribe();
@@ -99,21 +112,11 @@ export class SceneStore {
     };
   }
 
-  setSettings(settings: SceneSettings): void {
-    const previous = this.settings;
+  updateSettings(changes: Partial<SceneSettings>): void {
+    const settings = { ...this.settings, ...changes };
+    if (shallow(settings, this.settings)) return;
     this.settings = settings;
-    if (previous.layoutOptions !== settings.layoutOptions) {
-      this.layout.setOptions(settings.layoutOptions);
-      // The next selection may not have been visible before this change, so it cannot be the anchor.
-      this.handleLayoutChange(previous.selectedTopicId);
-    } else if (
-      previous.viewport.width !== settings.viewport.width ||
-      previous.viewport.height !== settings.viewport.height ||
-      previous.theme !== settings.theme ||
-      previous.spotlightTopicId !== settings.spotlightTopicId
-    ) {
-      this.redrawScene();
-    }
+    this.handlePendingChange();
   }
 
   setCamera = (camera: CameraState): void => {
@@ -121,7 +124,7 @@ export class SceneStore {
     this.camera = camera;
     this.isMoving = true;
     this.scheduleSettle();
-    if (this.isSceneStale()) this.requestFrame();
+    if (this.hasOutdatedTopics || this.isSceneStale()) this.requestFrame();
   };
 
   setPinching = (isPinching: boolean): void => {
@@ -139,16 +142,38 @@ export class SceneStore {
     return getContentBounds(this.layout, this.curves);
   }
 
-  private handleLayoutChange(selectedTopicId = this.settings.selectedTopicId): void {
+  private handleDocumentChange(): void {
+    this.documentRevision = this.mapLayout.document.revision;
+    this.hasDocumentChanged = true;
+    this.handlePendingChange();
+  }
+
+  private handlePendingChange(): void {
+    // A running timer is not restarted, so that a stream of edits cannot postpone the deferred work for ever.
+    if (this.settleTimer === undefined) this.scheduleSettle();
+    this.emitChange();
+  }
+
+  private applyPendingChanges(): void {
+    const { scene, settings: drawnSettings } = this.snapshot;
+    if (!this.hasDocumentChanged && this.settings === drawnSettings) return;
+    const isLayoutStale = this.hasDocumentChanged || requiresLayout(drawnSettings, this.settings);
+    // A new selection may not have been visible before this change, so it cannot be the anchor.
+    if (isLayoutStale) this.updateLayout(drawnSettings.selectedTopicId);
+    const isRedrawRequired = isLayoutStale || requiresRedraw(drawnSettings, this.settings);
+    this.snapshot = this.createSnapshot(isRedrawRequired ? this.redrawScene() : scene);
+  }
+
+  private updateLayout(selectedTopicId: string | null): void {
     const { topics } = this.completeScene;
-    anchorLayout(this.layout, [
+    this.hasDocumentChanged = false;
+    this.mapLayout.setOptions(this.settings);
+    anchorLayout(this.mapLayout, [
       ...(this.preferredAnchor ? [this.preferredAnchor] : []),
       ...topics.filter(({ id }) => id === selectedTopicId),
       ...sortByDistance(topics, this.camera),
     ]);
-    this.revision = this.layout.document.revision;
-    this.curves = getConnectionCurves(this.layout);
-    this.redrawScene();
+    this.curves = getConnectionCurves(this.mapLayout);
   }
 
   private getRegion(margin: number): Rect {
@@ -158,7 +183,7 @@ export class SceneStore {
   private buildCompleteScene(): Scene {
     const { theme, spotlightTopicId } = this.settings;
     const region = this.getRegion(SCENE_MARGIN);
-    return buildScene(this.layout, {
+    return buildScene(this.mapLayout, {
       region,
       scale: this.camera.scale,
       theme,
@@ -185,11 +210,11 @@ export class SceneStore {
   }
 
   private settleScene(): void {
+    const { origin } = this.layout;
     this.settleTimer = undefined;
     this.isMoving = false;
     this.preferredAnchor = undefined;
     this.requestFrame();
-    const { origin } = this.layout;
     const camera = { ...this.camera, x: this.camera.x - origin.x, y: this.camera.y - origin.y };
     if (!isSameCamera(camera, this.reportedCamera)) this.onCameraSettle?.(camera);
     this.reportedCamera = camera;
@@ -198,9 +223,10 @@ export class SceneStore {
   private requestFrame(): void {
     this.frameRequest ??= requestAnimationFrame(() => {
       this.frameRequest = undefined;
+      const mountedTopics = this.getSnapshot().scene.topics;
       if (this.isSceneStale()) this.completeScene = this.buildCompleteScene();
+      this.hasOutdatedTopics = false;
       const mountBudget = this.getFrameMountBudget();
-      const mountedTopics = this.snapshot.scene.topics;
       const scene = deferMounts(this.completeScene, mountedTopics, mountBudget, this.camera);
       if (scene.deferredTopics.length > 0 && mountBudget > 0) this.requestFrame();
       // A frame that may not mount does not unmount either, which leaves it only the vector layer to update.
@@ -208,16 +234,29 @@ export class SceneStore {
     });
   }
 
-  private redrawScene(): void {
+  private redrawScene(): Scene {
     this.completeScene = this.buildCompleteScene();
-    // A running timer is not restarted, so that a stream of edits cannot postpone the deferred work for ever.
-    if (this.settleTimer === undefined) this.scheduleSettle();
-    this.publishScene(deferOffScreenWork(this.completeScene, this.snapshot.scene.topics, this.getRegion(0)));
+    this.hasOutdatedTopics = true;
+    // While the user types, the insets are opaque: the header, the text field and the keyboard.
+    const { draft, viewport } = this.settings;
+    const visibleRect = draft ? getUncoveredRect(this.camera, viewport) : this.getRegion(0);
+    return deferOffScreenWork(this.completeScene, this.snapshot.scene.topics, visibleRect);
+  }
+
+  private createSnapshot(scene: Scene): SceneSnapshot {
+    const renderScale = this.isMoving ? this.snapshot.renderScale : getRenderScale(this.camera.scale);
+    return { scene, renderScale, settings: this.settings };
   }
 
   private publishScene(scene: Scene): void {
-    const renderScale = this.isMoving ? this.snapshot.renderScale : getRenderScale(this.camera.scale);
-    this.snapshot = { scene, renderScale };
+    const snapshot = this.createSnapshot(scene);
+    if (shallow(snapshot, this.snapshot)) return;
+    this.snapshot = snapshot;
+    this.emitChange();
+  }
+
+  private emitChange(): void {
+    this.revision += 1;
     this.changes.emit();
   }
 }

@@ -5,13 +5,7 @@ import { TOPIC_SHAPES, type TopicShape } from '@/src/lib/model/records';
 
 const RECTANGLE_CORNER_RADIUS = 3;
 
-export interface ContentColors {
-  text: string;
-  muted: string;
-  danger: string;
-  warning: string;
-  success: string;
-}
+export type ContentTone = 'text' | 'muted' | 'danger' | 'warning' | 'success';
 
 export function getContrastColors(fill: string): (typeof CONTRAST_COLORS)['onLight' | 'onDark'] {
   const { onLight, onDark } = CONTRAST_COLORS;
@@ -46,20 +40,9 @@ export function getSurfaceColors(theme: MapTheme, placed: PlacedTopic): { fill: 
   return { fill: fillColor ?? theme.topicFill, border: theme.topicBorder };
 }
 
-/** Every content colour is readable on the fill, except a text colour that the user chose. */
-export function getContentColors(
-  theme: MapTheme,
-  fill: string,
-  chosenTextColor: string | null,
-): ContentColors {
+/** The tone's colour if it is readable on `fill`, and otherwise black or white. */
+export function getContentColor(theme: MapTheme, fill: string, tone: ContentTone): string {
   const contrastColors = getContrastColors(fill);
-  const ensureReadable = (color: string): string =>
-    getContrastRatio(fill, color) >= MIN_TEXT_CONTRAST ? color : contrastColors.text;
-  return {
-    text: chosenTextColor ?? ensureReadable(theme.textColor),
-    muted: ensureReadable(theme.mutedColor),
-    danger: ensureReadable(contrastColors.danger),
-    warning: ensureReadable(contrastColors.warning),
-    success: ensureReadable(contrastColors.success),
-  };
+  const color = { ...contrastColors, text: theme.textColor, muted: theme.mutedColor }[tone];
+  return getContrastRatio(fill, color) >= MIN_TEXT_CONTRAST ? color : contrastColors.text;
 }

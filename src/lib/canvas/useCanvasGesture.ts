@@ -33,7 +33,7 @@ export function useCanvasGesture(
   useLayoutEffect(() => {
     const updateBounds = (): void => contentBounds.set(store.getContentBounds());
     updateBounds();
-    return store.subscribe(updateBounds);
+    return store.commits.subscribe(updateBounds);
   }, [store, contentBounds]);
 
   const touchController = useMemo(

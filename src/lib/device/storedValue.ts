@@ -3,6 +3,8 @@ import { z } from 'zod';
 
 import { reportError } from '@/src/lib/errorReporting';
 
+const envelopeSchema = z.object({ formatVersion: z.number(), value: z.unknown() });
+
 export interface StoredValue<Value> {
   /** Resolves with null when the value is absent, unreadable or of another format version. */
   read(): Promise<Value | null>;
@@ -16,12 +18,15 @@ export function createStoredValue<Value>(
   formatVersion: number,
   schema: z.ZodType<Value>,
 ): StoredValue<Value> {
-  const envelopeSchema = z.object({ formatVersion: z.literal(formatVersion), value: schema });
   return {
     async read() {
       try {
         const text = await AsyncStorage.getItem(key);
-        return text === null ? null : (envelopeSchema.safeParse(JSON.parse(text)).data?.value ?? null);
+        if (text === null) return null;
+        const envelope = envelopeSchema.safeParse(JSON.parse(text)).data;
+        return envelope?.formatVersion === formatVersion
+          ? (schema.safeParse(envelope.value).data ?? null)
+          : null;
       } catch (error) {
         reportError(error);
         return null;

@@ -1,4 +1,4 @@
-import { NO_FOLD_OVERRIDES, type FoldOverrides } from '@/src/lib/model/folding';
+import { DEFAULT_CANVAS_VIEW, type CanvasView } from '@/src/lib/canvas/canvasView';
 import { ROOT_TOPIC_ID } from '@/src/lib/model/records';
 
 export type DetailsTab = 'note' | 'links' | 'task' | 'files';
@@ -18,17 +18,11 @@ export interface RevealRequest {
 }
 
 /** State of the open map that stays on this device. The content lives in the MapDocument. */
-export interface EditorState {
+export interface EditorState extends CanvasView {
   view: 'canvas' | 'outline';
   isPresenting: boolean;
-  selectedTopicId: string | null;
-  selectedConnectionId: string | null;
-  focusTopicId: string | null;
-  foldOverrides: FoldOverrides;
   /** Asks the current view to bring a topic on screen. The view clears it. */
   revealRequest: RevealRequest | null;
-  /** Set while a topic's text is being typed. */
-  draft: { topicId: string; text: string } | null;
   /** Set in connect mode. */
   connect: { sourceTopicId: string | null } | null;
   isSearching: boolean;
@@ -38,14 +32,11 @@ export interface EditorState {
 }
 
 export const INITIAL_EDITOR_STATE: EditorState = {
+  ...DEFAULT_CANVAS_VIEW,
   view: 'canvas',
   isPresenting: false,
   selectedTopicId: ROOT_TOPIC_ID,
-  selectedConnectionId: null,
-  focusTopicId: null,
-  foldOverrides: NO_FOLD_OVERRIDES,
   revealRequest: null,
-  draft: null,
   connect: null,
   isSearching: false,
   sheet: null,

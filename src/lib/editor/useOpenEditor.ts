@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { createStore, useStore } from 'zustand';
 
 import { useUserId } from '@/src/lib/account/session';
 import { subscribeToForeground } from '@/src/lib/device/appState';
@@ -12,13 +13,14 @@ import { createSavedViewStorage } from './savedView';
 export function useOpenEditor(mapId: string): Editor | null {
   const engine = useSyncEngine();
   const userId = useUserId();
-  const [openEditor, setOpenEditor] = useState<Editor | null>(null);
+  // A store's change renders in the same task, whereas React state set after an await can wait a frame.
+  const [store] = useState(() => createStore<{ editor: Editor | null }>(() => ({ editor: null })));
 
   useEffect(() => {
     let isOpen = true;
     const editor = new Editor(engine.openMap(mapId), userId, createSavedViewStorage(userId, mapId));
     void editor.restoreView().then(() => {
-      if (isOpen) setOpenEditor(editor);
+      if (isOpen) store.setState({ editor });
     });
     const unsubscribeFromStaleState = subscribeToStaleState(editor);
     const unsubscribeFromForeground = subscribeToForeground((isForeground) => {
@@ -36,7 +38,7 @@ export function useOpenEditor(mapId: string): Editor | null {
       // Deferred, because children's cleanups run after this one and may still save typed text.
       queueMicrotask(() => editor.session.release());
     };
-  }, [engine, mapId, userId]);
+  }, [engine, mapId, userId, store]);
 
-  return openEditor;
+  return useStore(store, ({ editor }) => editor);
 }

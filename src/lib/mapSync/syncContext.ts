@@ -1,4 +1,5 @@
 import { createContext, use, useSyncExternalStore } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { RecoveredEdit } from '@/src/lib/sync/recovered/recoveredStore';
 import type { SyncEngine } from '@/src/lib/sync/syncEngine';
@@ -12,9 +13,11 @@ export function useSyncEngine(): SyncEngine {
   return engine;
 }
 
-export function useSyncSummary(): SyncSummary {
+/** The summary changes with every edit. This re-renders when the selected value changes by shallow comparison. */
+export function useSyncSummary<Value>(select: (summary: SyncSummary) => Value): Value {
   const engine = useSyncEngine();
-  return useSyncExternalStore(engine.subscribe, engine.getSummary);
+  const selectShallow = useShallow(select);
+  return useSyncExternalStore(engine.subscribe, () => selectShallow(engine.getSummary()));
 }
 
 export function useRecoveredEdits(): readonly RecoveredEdit[] {

@@ -8,13 +8,13 @@ import { createThumbnail } from '@/src/lib/model/thumbnail';
 import type { ListedMap } from './useMaps';
 
 /** A pending map has no stored thumbnail, so it is drawn from its unsent patches whenever the list gains focus. */
-export function useMapThumbnail({ id, isPending, thumbnail }: ListedMap): string {
+export function usePendingThumbnail({ id, thumbnail }: ListedMap): string {
   const engine = useSyncEngine();
   const isFocused = useIsFocused();
   return useMemo(() => {
-    if (!isPending || !isFocused) return thumbnail;
+    if (!isFocused) return thumbnail;
     const document = createRootDocument('');
     document.applyPatches(engine.getPendingPatches().get(id) ?? []);
     return createThumbnail(document);
-  }, [engine, id, isPending, isFocused, thumbnail]);
+  }, [engine, id, isFocused, thumbnail]);
 }

@@ -1,6 +1,6 @@
 import type { MyTask } from './api/tasks';
 import { isTaskOverdue } from './dueDates';
-import type { Patch } from './patch';
+import type { MapPatch, Patch } from './patch';
 
 const TASK_GROUP_NAMES = ['Overdue', 'Today', 'Upcoming', 'Done'] as const;
 export type TaskGroupName = (typeof TASK_GROUP_NAMES)[number];
@@ -8,11 +8,6 @@ export type TaskGroupName = (typeof TASK_GROUP_NAMES)[number];
 export interface TaskGroup<Item extends MyTask> {
   name: TaskGroupName;
   tasks: Item[];
-}
-
-export interface MapPatch {
-  mapId: string;
-  patch: Patch;
 }
 
 /** Returns the task of a topic when it is known and assigned to the current user. */

@@ -33,6 +33,11 @@ export interface EntityPatch<E extends Entity> {
 
 export type Patch = { [E in Entity]: EntityPatch<E> }[Entity];
 
+export interface MapPatch {
+  mapId: string;
+  patch: Patch;
+}
+
 export function createRecordPatch<E extends Entity>(
   entity: E,
   id: string,

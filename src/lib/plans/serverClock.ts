@@ -1,4 +1,4 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery, type QueryClient } from '@tanstack/react-query';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useSyncExternalStore } from 'react';
 
@@ -30,6 +30,10 @@ function subscribeToTicks(listener: () => void): () => void {
 export function useServerClockSync(subscribed = true): { isFetched: boolean } {
   const { isFetched } = useQuery({ ...clockSampleQuery, subscribed });
   return { isFetched };
+}
+
+export function readServerTime(client: QueryClient): number {
+  return estimateServerTime(client.getQueryData(clockSampleQuery.queryKey), Date.now());
 }
 
 /** A value derived from the server's current time. The caller renders again only when it changes. */

@@ -1,7 +1,9 @@
-import { useProfile } from '@/src/lib/account/useProfile';
+import type { QueryClient } from '@tanstack/react-query';
+
+import { readProfile, useProfile } from '@/src/lib/account/useProfile';
 import { getEffectivePlan, getTrialDaysLeft, type Plan } from '@/src/lib/model/plans';
 
-import { useServerTimeValue } from './serverClock';
+import { readServerTime, useServerTimeValue } from './serverClock';
 
 export interface PlanStatus {
   plan: Plan;
@@ -26,4 +28,10 @@ export function usePlanStatus(): PlanStatus | undefined {
 /** Basic until the profile has loaded. */
 export function usePlan(): Plan {
   return usePlanStatus()?.plan ?? 'basic';
+}
+
+/** The value of usePlan, for an event handler whose component need not render when it changes. */
+export function readPlan(client: QueryClient): Plan {
+  const profile = readProfile(client);
+  return profile ? getEffectivePlan(profile, readServerTime(client)) : 'basic';
 }

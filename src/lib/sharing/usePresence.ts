@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { shallow } from 'zustand/shallow';
 
-import type { PeerSelection } from '@/src/lib/canvas/canvasTypes';
+import type { PeerSelection } from '@/src/lib/canvas/canvasView';
 import { subscribeToForeground } from '@/src/lib/device/appState';
 import type { Editor } from '@/src/lib/editor/editor';
 import { useEditor, useSessionStatus } from '@/src/lib/editor/editorContext';
@@ -37,7 +37,7 @@ function connectPresence(editor: Editor, onUpdate: (peers: PeerTopicIds) => void
 }
 
 /** The other members who have the map open. Also sends this user's selection, so call it once per editor. */
-export function usePresence(): PeerSelection[] {
+export function usePresence(): readonly PeerSelection[] {
   const editor = useEditor();
   const members = useMembers(editor.mapId);
   const memberIds = useSessionStatus(({ map }) => map?.memberIds);

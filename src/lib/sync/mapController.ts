@@ -19,6 +19,8 @@ export interface ControllerHost {
   isOffline: () => boolean;
   /** Reaches the map's current controller, since a closing screen can submit after it released its session. */
   submitChanges: (changes: readonly Change[]) => void;
+  /** Called after the document, if it is loaded, has the changes. */
+  onChangesQueued: (changes: readonly Change[]) => void;
   onChange: () => void;
   onListenerTimeout: () => void;
   /** The map has no session, op or replica left. */
@@ -108,12 +110,14 @@ export class MapController {
     this.queue.appendChanges(changes);
     if (this.replica?.isLoaded) this.replica.view.document.applyPatches(changes.filter(isPatch));
     this.sender.sendWaitingOps();
+    this.host.onChangesQueued(changes);
     this.handleChange();
   }
 
   adoptOps(ops: readonly PendingOp[]): void {
     this.queue.addStoredOps(ops);
     this.refreshView(ops);
+    this.host.onChangesQueued(ops.map(({ change }) => change));
     this.handleChange();
   }
 

@@ -1,7 +1,7 @@
 import { ChangeEmitter } from '@/src/lib/model/changeEmitter';
 import type { MapDocument } from '@/src/lib/model/mapDocument';
 import { DEFAULT_THEME_ID, type MapInfo } from '@/src/lib/model/mapInfo';
-import type { Patch } from '@/src/lib/model/patch';
+import type { MapPatch, Patch } from '@/src/lib/model/patch';
 
 import { SerialExecutor, waitUntil } from './concurrency';
 import { ConnectionMonitor } from './connectionMonitor';
@@ -25,6 +25,7 @@ export interface NewMap {
 /** Keeps one account's maps in sync. It runs once, from `start` to `stop`. */
 export class SyncEngine {
   private readonly changes = new ChangeEmitter();
+  private readonly queuedPatches = new ChangeEmitter<MapPatch[]>();
   private readonly controllers = new Map<string, MapController>();
   private readonly storageScans = new SerialExecutor();
   private readonly context: EngineContext;
@@ -33,7 +34,6 @@ export class SyncEngine {
   private readonly started: Promise<void>;
   private state: 'starting' | 'running' | 'stopped' = 'starting';
   private summary: SyncSummary;
-  private pendingPatches: Map<string, Patch[]> | undefined;
 
   constructor(dependencies: SyncDependencies) {
     this.context = createEngineContext(dependencies, () => this.handleChange());
@@ -45,14 +45,17 @@ export class SyncEngine {
 
   subscribe = this.changes.subscribe;
 
-  /** This getter and the next two return the same object until it changes. */
+  /** Reports each patch once, when it enters a queue. */
+  subscribeToQueuedPatches = this.queuedPatches.subscribe;
+
+  /** This getter and the next return the same object until it changes. */
   getSummary = (): SyncSummary => this.summary;
 
   getRecoveredEdits = (): readonly RecoveredEdit[] => this.context.recovered.getEdits();
 
   /** By map id, in the order they were submitted. */
-  getPendingPatches = (): ReadonlyMap<string, readonly Patch[]> =>
-    (this.pendingPatches ??= new Map(
+  getPendingPatches(): ReadonlyMap<string, readonly Patch[]> {
+    return new Map(
       [...this.controllers.values()]
         .filter(({ queue }) => !queue.isEmpty)
         .map(({ mapId, queue }) => [
@@ -62,7 +65,8 @@ export class SyncEngine {
             .map(({ change }) => change)
             .filter(isPatch),
         ]),
-    ));
+    );
+  }
 
   async start(hasNetwork: boolean): Promise<void> {
     this.connection.start(hasNetwork);
@@ -128,10 +132,6 @@ export class SyncEngine {
     return this.submitChanges(mapId, [{ op: 'update', entity: 'map', fields }]);
   }
 
-  applyPendingMapChanges(map: MapInfo): MapInfo {
-    return this.controllers.get(map.id)?.queue.applyMapChanges(map) ?? map;
-  }
-
   /** Takes the user's whole list of maps. Keeps the recent ones ready to open and wipes copies of lost ones. */
   reconcileMaps(maps: readonly MapInfo[]): void {
     this.reconciler.setMaps(maps);
@@ -178,6 +178,8 @@ export class SyncEngine {
       started: this.started,
       isOffline: () => this.connection.isOffline,
       submitChanges: (changes) => this.getController(mapId).submitChanges(changes),
+      onChangesQueued: (changes) =>
+        this.queuedPatches.emit(changes.filter(isPatch).map((patch) => ({ mapId, patch }))),
       onChange: () => this.handleChange(),
       onListenerTimeout: () => this.connection.handleListenerTimeout(),
       onIdle: () => {
@@ -228,8 +230,6 @@ export class SyncEngine {
     const controllers = [...this.controllers.values()];
     const summary = computeSyncSummary(this.context, controllers, this.connection.isOffline);
     if (!areFieldsEqual(summary, this.summary)) this.summary = summary;
-    const isStillEmpty = this.pendingPatches?.size === 0 && controllers.every(({ queue }) => queue.isEmpty);
-    if (!isStillEmpty) this.pendingPatches = undefined;
     this.changes.emit();
   }
 }

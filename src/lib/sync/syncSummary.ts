@@ -2,6 +2,7 @@ import type { MapInfo } from '@/src/lib/model/mapInfo';
 
 import type { EngineContext } from './engineContext';
 import type { MapController } from './mapController';
+import { applyOpsToMap, MAP_TARGET, type MapFields } from './queue/pendingOp';
 
 export interface SyncSummary {
   /** Changes waiting to be sent, on all maps except those in `overLimitMaps`. */
@@ -13,8 +14,19 @@ export interface SyncSummary {
   isStorageFull: boolean;
   /** Maps created on this device that the server's list may not include yet. */
   pendingMaps: MapInfo[];
+  /** Titles and themes that the server's list may not have yet, by map id. */
+  pendingMapFields: Record<string, MapFields>;
   /** Maps created on this device that wait until the plan allows another map. */
   overLimitMaps: MapInfo[];
+}
+
+function getPendingMapFields(controllers: MapController[]): Record<string, MapFields> {
+  const fieldsByMapId: Record<string, MapFields> = {};
+  for (const { mapId, queue } of controllers) {
+    const ops = queue.getOps(MAP_TARGET);
+    if (ops.length > 0) fieldsByMapId[mapId] = applyOpsToMap({}, ops);
+  }
+  return fieldsByMapId;
 }
 
 export function computeSyncSummary(
@@ -34,6 +46,7 @@ export function computeSyncSummary(
     pendingMaps: sendingControllers
       .filter(({ queue }) => queue.creationOp)
       .flatMap(({ status }) => status.map ?? []),
+    pendingMapFields: getPendingMapFields(controllers),
     overLimitMaps,
   };
 }

@@ -2,8 +2,8 @@ import { replaceEqualDeep, type QueryClient, type UseQueryOptions } from '@tanst
 
 import { callFunction } from '@/src/lib/firebase/callFunction';
 import { listMyTasksEndpoint, type MyTask } from '@/src/lib/model/api/tasks';
-import { applyPatchesToMyTasks, getTaskKey, indexMyTasks, type MapPatch } from '@/src/lib/model/myTasks';
-import type { Patch } from '@/src/lib/model/patch';
+import { applyPatchesToMyTasks, getTaskKey, indexMyTasks } from '@/src/lib/model/myTasks';
+import type { MapPatch } from '@/src/lib/model/patch';
 import type { SyncEngine } from '@/src/lib/sync/syncEngine';
 
 /** Holds the server's list with this device's patches applied on top. */
@@ -16,24 +16,24 @@ export function getRefreshIntervalMs(tasks: MyTask[] = []): number {
   return Math.max(MIN_REFRESH_INTERVAL_MS, tasks.length * REFRESH_INTERVAL_PER_TASK_MS);
 }
 
-/** Calls `listener` now and on every engine change, with the pending patches that it has not received yet. */
-function subscribeToNewPatches(engine: SyncEngine, listener: (patches: MapPatch[]) => void): () => void {
-  const reportedPatches = new WeakSet<Patch>();
-  function reportNewPatches(): void {
-    const newPatches = [...engine.getPendingPatches()].flatMap(([mapId, patches]) =>
-      patches.filter((patch) => !reportedPatches.has(patch)).map((patch) => ({ mapId, patch })),
-    );
-    newPatches.forEach(({ patch }) => reportedPatches.add(patch));
-    listener(newPatches);
-  }
-  reportNewPatches();
-  return engine.subscribe(reportNewPatches);
+/** Calls `listener` now with every pending patch, and then with each new one. */
+function subscribeToPendingPatches(engine: SyncEngine, listener: (patches: MapPatch[]) => void): () => void {
+  listener(
+    [...engine.getPendingPatches()].flatMap(([mapId, patches]) => patches.map((patch) => ({ mapId, patch }))),
+  );
+  return engine.subscribeToQueuedPatches(listener);
+}
+
+/** False for most edits, which therefore cost nothing however long the list is. */
+function canAffectTask(engine: SyncEngine, { mapId, patch }: MapPatch): boolean {
+  const document = engine.getOpenDocument(mapId);
+  return !document || document.getRecord('tasks', patch.id) !== undefined;
 }
 
 /** The reply can predate any patch that was pending during the call, so those patches are applied to it. */
 async function fetchMyTasks(client: QueryClient, engine: SyncEngine, userId: string): Promise<MyTask[]> {
   const patchBatches: MapPatch[][] = [];
-  const unsubscribe = subscribeToNewPatches(engine, (patches) => patchBatches.push(patches));
+  const unsubscribe = subscribeToPendingPatches(engine, (patches) => patchBatches.push(patches));
   const { tasks } = await callFunction(listMyTasksEndpoint, {}).finally(unsubscribe);
   const cachedTasks = indexMyTasks(client.getQueryData<MyTask[]>(MY_TASKS_KEY) ?? []);
   return applyPatchesToMyTasks(tasks, patchBatches.flat(), userId, (mapId, topicId) =>
@@ -66,17 +66,23 @@ export function subscribeToLocalTaskChanges(
   }
 
   let hasUnconfirmedChanges = false;
-  return subscribeToNewPatches(engine, (patches) => {
-    if (patches.length > 0) {
-      const cachedTasks = client.getQueryData<MyTask[]>(MY_TASKS_KEY) ?? [];
-      const tasks = applyPatchesToMyTasks(cachedTasks, patches, userId, findTaskInOpenMap);
-      // Setting equal data would still write the whole query cache to storage.
-      if (replaceEqualDeep(cachedTasks, tasks) === cachedTasks) return;
-      client.setQueryData(MY_TASKS_KEY, tasks);
-      hasUnconfirmedChanges = true;
-    } else if (hasUnconfirmedChanges && engine.getSummary().pendingCount === 0) {
-      hasUnconfirmedChanges = false;
-      void client.invalidateQueries({ queryKey: MY_TASKS_KEY });
-    }
+  const unsubscribeFromPatches = subscribeToPendingPatches(engine, (patches) => {
+    const taskPatches = patches.filter((patch) => canAffectTask(engine, patch));
+    if (taskPatches.length === 0) return;
+    const cachedTasks = client.getQueryData<MyTask[]>(MY_TASKS_KEY) ?? [];
+    const tasks = applyPatchesToMyTasks(cachedTasks, taskPatches, userId, findTaskInOpenMap);
+    // Setting equal data would still write the whole query cache to storage.
+    if (replaceEqualDeep(cachedTasks, tasks) === cachedTasks) return;
+    client.setQueryData(MY_TASKS_KEY, tasks);
+    hasUnconfirmedChanges = true;
   });
+  const unsubscribeFromEngine = engine.subscribe(() => {
+    if (!hasUnconfirmedChanges || engine.getSummary().pendingCount > 0) return;
+    hasUnconfirmedChanges = false;
+    void client.invalidateQueries({ queryKey: MY_TASKS_KEY });
+  });
+  return () => {
+    unsubscribeFromPatches();
+    unsubscribeFromEngine();
+  };
 }

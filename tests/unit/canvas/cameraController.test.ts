@@ -60,11 +60,46 @@ test('revealing a topic does not interrupt an animation that is centring it', ()
   expect(startAnimation).toHaveBeenCalledTimes(1);
 });
 
+/** "Product" is far off screen. */
+function followSettings({ selectedTopicId = null, isCameraRestored = true } = {}) {
+  const canvas = createController({ Product: { x: 9_000, y: 0 } });
+  canvas.store.updateSettings({ selectedTopicId });
+  canvas.controller.followSettings(isCameraRestored);
+  return canvas;
+}
+
+function commitSettings(store, changes) {
+  store.updateSettings(changes);
+  store.commits.emit();
+}
+
+describe('an off-screen topic', () => {
+  const isOnScreen = (store) => getScreenPoint(store, 'Product').x < PHONE_VIEWPORT.width;
+
+  test.each([
+    ['selected', { selectedTopicId: 'Product' }],
+    ['typed in', { draft: { topicId: 'Product', text: 'Typed' } }],
+  ])('is revealed when it is %s', (_action, changes) => {
+    const { store } = followSettings();
+    commitSettings(store, changes);
+    expect(isOnScreen(store)).toBe(true);
+  });
+
+  test('that starts selected is revealed by a default camera', () => {
+    expect(isOnScreen(followSettings({ selectedTopicId: 'Product', isCameraRestored: false }).store)).toBe(
+      true,
+    );
+  });
+
+  test('that starts selected does not move a restored camera', () => {
+    expect(isOnScreen(followSettings({ selectedTopicId: 'Product' }).store)).toBe(false);
+  });
+});
+
 describe('when a sheet opens', () => {
   function openSheet(selectedTopicId) {
-    const canvas = createController({ Product: { x: 9_000, y: 0 } });
-    canvas.store.setSettings({ ...canvas.store.settings, viewport: { ...PHONE_VIEWPORT, insetBottom: 500 } });
-    canvas.controller.keepTopicVisible(selectedTopicId, PHONE_VIEWPORT);
+    const canvas = followSettings({ selectedTopicId });
+    commitSettings(canvas.store, { viewport: { ...PHONE_VIEWPORT, insetBottom: 500 } });
     return canvas;
   }
 

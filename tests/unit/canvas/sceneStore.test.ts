@@ -83,20 +83,6 @@ describe('mounting', () => {
     expect(getMountedIds(store)).toEqual(expect.arrayContaining(visibleIds));
   });
 
-  test('an edit updates the topics on screen at once, and the margin afterwards', () => {
-    const document = createLargeDocument();
-    const store = createTestStore(document);
-    moveCameraTo(store, 'A50');
-    jest.runAllTimers();
-    const isUpToDate = (topicId) =>
-      store.getSnapshot().scene.topics.find(({ id }) => id === topicId).y ===
-      store.layout.getPlacedTopic(topicId).y;
-    document.applyPatches(addTopic(document, 'new', { parentId: 'A', index: 51 }).patches);
-    expect(['A55', 'A59'].map(isUpToDate)).toEqual([true, false]);
-    jest.runAllTimers();
-    expect(isUpToDate('A59')).toBe(true);
-  });
-
   test('views are redrawn at the new scale only when the pinch has ended', () => {
     const store = createTestStore(createLargeDocument());
     store.setPinching(true);
@@ -109,15 +95,50 @@ describe('mounting', () => {
   });
 });
 
-describe('the view does not jump', () => {
-  function createStoreAt(topicId, settings = {}) {
-    const document = createLargeDocument();
-    const store = createTestStore(document, settings);
-    moveCameraTo(store, topicId);
-    jest.runAllTimers();
-    return { document, store };
+function createStoreAt(topicId, settings = {}) {
+  const document = createLargeDocument();
+  const store = createTestStore(document, settings);
+  moveCameraTo(store, topicId);
+  jest.runAllTimers();
+  return { document, store };
+}
+
+describe('after an edit', () => {
+  /** Adds a topic in the centre, which moves A55 on screen and A59 in the margin. */
+  function editInCenter(settings) {
+    const { document, store } = createStoreAt('A50', settings);
+    document.applyPatches(addTopic(document, 'new', { parentId: 'A', index: 51 }).patches);
+    const isUpToDate = (topicId) =>
+      store.getSnapshot().scene.topics.find(({ id }) => id === topicId).y ===
+      store.layout.getPlacedTopic(topicId).y;
+    return { store, isUpToDate };
   }
 
+  test('only the topics on screen are updated at once', () => {
+    expect(['A55', 'A59'].map(editInCenter().isUpToDate)).toEqual([true, false]);
+  });
+
+  test('topics behind the keyboard are not updated at once', () => {
+    const viewport = { ...PHONE_VIEWPORT, insetBottom: 300 };
+    const { isUpToDate } = editInCenter({ viewport, draft: { topicId: 'A50', text: 'A50' } });
+    expect(['A51', 'A55'].map(isUpToDate)).toEqual([true, false]);
+  });
+
+  test('the margin is updated at rest', () => {
+    const { isUpToDate } = editInCenter();
+    jest.runAllTimers();
+    expect(isUpToDate('A59')).toBe(true);
+  });
+
+  test('the margin is updated in the first frame of a camera move', () => {
+    const { store, isUpToDate } = editInCenter();
+    moveCameraTo(store, 'new');
+    jest.advanceTimersByTime(FRAME_MS);
+    expect(isUpToDate('A59')).toBe(true);
+  });
+});
+
+describe('the view does not jump', () => {
   test('when a topic is added off screen', () => {
     const { document, store } = createStoreAt('B150');
     const expectedPoint = getScreenPoint(store, 'B150');

@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 
 import { DEFAULT_MAP_THEME, getMapTheme, MAP_THEMES } from '@/constants/mapThemes';
-import { getContentColors, getSurfaceColors, getTopicShape } from '@/src/lib/canvas/topicAppearance';
+import { getContentColor, getSurfaceColors, getTopicShape } from '@/src/lib/canvas/topicAppearance';
 import { getContrastRatio } from '@/src/lib/model/colorContrast';
 import { createTestDocument } from '@/tests/support/branchData';
 import { createTestLayout, EVERYWHERE } from '@/tests/support/layout';
 
+const TONES = ['text', 'muted', 'danger', 'warning', 'success'];
 const anyColor = fc.nat(0xffffff).map((value) => `#${value.toString(16).padStart(6, '0')}`);
 
 function placeTopics(fields) {
@@ -19,8 +20,7 @@ describe.each(MAP_THEMES)('theme $name', (theme) => {
       fc.property(fc.option(anyColor), fc.constantFrom(null, 'line', 'rounded'), (fillColor, shape) => {
         for (const placed of placeTopics({ fillColor, shape })) {
           const { fill } = getSurfaceColors(theme, placed);
-          const contentColors = getContentColors(theme, fill, null);
-          const ratios = Object.values(contentColors).map((color) => getContrastRatio(fill, color));
+          const ratios = TONES.map((tone) => getContrastRatio(fill, getContentColor(theme, fill, tone)));
           expect(Math.min(...ratios)).toBeGreaterThanOrEqual(4.5);
         }
       }),
@@ -32,10 +32,6 @@ describe.each(MAP_THEMES)('theme $name', (theme) => {
     const ratios = theme.branchColors.map((color) => getContrastRatio(theme.background, color));
     expect(Math.min(...ratios)).toBeGreaterThanOrEqual(4.5);
   });
-});
-
-test('a chosen text colour is kept, even without contrast', () => {
-  expect(getContentColors(DEFAULT_MAP_THEME, '#FFFFFF', '#FEFEFE').text).toBe('#FEFEFE');
 });
 
 test('an unknown shape draws as the default', () => {

@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { startPresenceHeartbeat } from '@/src/lib/sharing/presenceHeartbeat';
+import { SELECTION_SEND_DELAY_MS, startPresenceHeartbeat } from '@/src/lib/sharing/presenceHeartbeat';
 import { PresenceTracker } from '@/src/lib/sharing/presenceTracker';
 
 const SERVER_TIME = Date.UTC(2027, 0, 8);
@@ -70,6 +70,7 @@ describe('startPresenceHeartbeat', () => {
   test('sends a new selection without waiting for the heartbeat', async () => {
     await jest.advanceTimersByTimeAsync(1_000);
     heartbeat.setSelection('b');
+    await jest.advanceTimersByTimeAsync(SELECTION_SEND_DELAY_MS);
     expect(sentTopicIds).toEqual(['a', 'b']);
   });
 

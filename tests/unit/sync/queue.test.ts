@@ -61,6 +61,26 @@ describe('offline edits', () => {
     ]);
   });
 
+  test('are each reported once as queued, also when typing merges them', async () => {
+    const owner = await sync.launchOfflineClient('owner');
+    const reportedTexts = [];
+    owner.engine.subscribeToQueuedPatches((patches) =>
+      reportedTexts.push(...patches.map(({ patch }) => patch.fields.text)),
+    );
+    ['H', 'Hall'].forEach((text) => typeText(owner, 'A', text));
+    await sync.runUntilIdle();
+    expect(reportedTexts).toEqual(['H', 'Hall']);
+  });
+
+  test("of a map's title and theme are in the summary", async () => {
+    const { engine } = await sync.launchOfflineClient('owner');
+    await sync.runUntilIdle(engine.updateMap(MAP_ID, { title: 'Renamed' }));
+    await sync.runUntilIdle(engine.updateMap(MAP_ID, { themeId: 'paper' }));
+    expect(engine.getSummary().pendingMapFields).toEqual({
+      [MAP_ID]: { title: 'Renamed', themeId: 'paper' },
+    });
+  });
+
   test('stay stored when the engine stops', async () => {
     const owner = await sync.launchOfflineClient('owner');
     addChild(owner, 'C');

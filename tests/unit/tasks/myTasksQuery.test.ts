@@ -2,6 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 
 import { callFunction } from '@/src/lib/firebase/callFunction';
 import { ChangeEmitter } from '@/src/lib/model/changeEmitter';
+import { setTextField } from '@/src/lib/model/commands/editTopic';
 import { addTask, removeTask, setTaskDone } from '@/src/lib/model/commands/tasks';
 import { getMyTasksQueryOptions, subscribeToLocalTaskChanges } from '@/src/lib/tasks/myTasksQuery';
 import { createTestDocument } from '@/tests/support/branchData';
@@ -14,9 +15,11 @@ const SERVER_TASK = { mapId: 'map', topicId: 'A', topicText: 'A', done: false, d
 function createTaskCache() {
   const document = createTestDocument(['Root', '  A', '  B'], { A: { task: { assigneeId: 'sam' } } });
   const changes = new ChangeEmitter();
+  const queuedPatches = new ChangeEmitter();
   const pendingPatches = [];
   const engine = {
     subscribe: changes.subscribe,
+    subscribeToQueuedPatches: queuedPatches.subscribe,
     getOpenDocument: () => document,
     getPendingPatches: () => new Map([['map', pendingPatches]]),
     getSummary: () => ({ pendingCount: pendingPatches.length }),
@@ -33,6 +36,7 @@ function createTaskCache() {
     submitCommand({ patches }) {
       document.applyPatches(patches);
       pendingPatches.push(...patches);
+      queuedPatches.emit(patches.map((patch) => ({ mapId: 'map', patch })));
       changes.emit();
     },
     drainQueue() {
@@ -46,6 +50,12 @@ test('an unsent new task is in the list at once', () => {
   const { document, submitCommand, getQueryState } = createTaskCache();
   submitCommand(addTask(document, 'B', 'sam'));
   expect(getQueryState().data).toMatchObject([{ topicText: 'A' }, { topicText: 'B' }]);
+});
+
+test("an unsent rename of a task's topic is in the list at once", () => {
+  const { document, submitCommand, getQueryState } = createTaskCache();
+  submitCommand(setTextField(document, 'A', 'text', 'Renamed', 'A'));
+  expect(getQueryState().data).toMatchObject([{ topicText: 'Renamed' }]);
 });
 
 test('an unsent new task survives a reply that lacks it', async () => {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/constants/tokens';
-import type { PeerSelection } from '@/src/lib/canvas/canvasTypes';
+import type { PeerSelection } from '@/src/lib/canvas/canvasView';
 import { useDocumentValue, useEditor, useEditorState } from '@/src/lib/editor/editorContext';
 import type { DetailsTab } from '@/src/lib/editor/editorState';
 import { handleTap } from '@/src/lib/editor/handleTap';

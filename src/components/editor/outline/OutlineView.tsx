@@ -3,7 +3,7 @@ import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactEle
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/constants/tokens';
-import type { Direction, PeerSelection } from '@/src/lib/canvas/canvasTypes';
+import type { Direction } from '@/src/lib/canvas/canvasTypes';
 import { useBranchClipboard } from '@/src/lib/editor/clipboard/useBranchClipboard';
 import { useEditor, useEditorState } from '@/src/lib/editor/editorContext';
 import { showTopicMenu } from '@/src/lib/editor/topicMenu';
@@ -17,18 +17,13 @@ import { ROOT_TOPIC_ID } from '@/src/lib/model/records';
 import type { EditorInsets } from '../editorMetrics';
 import { OutlineItem } from './OutlineItem';
 
-export function OutlineView({
-  insets,
-  peers,
-}: {
-  insets: EditorInsets;
-  peers: PeerSelection[];
-}): ReactElement {
+export function OutlineView({ insets }: { insets: EditorInsets }): ReactElement {
   const editor = useEditor();
   const clipboard = useBranchClipboard();
   const topTopicId = useEditorState((state) => state.focusTopicId ?? ROOT_TOPIC_ID);
   const foldOverrides = useEditorState((state) => state.foldOverrides);
   const selectedTopicId = useEditorState((state) => state.selectedTopicId);
+  const peers = useEditorState((state) => state.peers);
   const getRows = useCallback(
     (document: MapDocument) => getOutlineRows(document, topTopicId, foldOverrides),
     [topTopicId, foldOverrides],

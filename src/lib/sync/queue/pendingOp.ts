@@ -74,6 +74,6 @@ export function applyOpsToRecord(
   }, record);
 }
 
-export function applyOpsToMap(map: MapInfo, ops: readonly PendingOp[]): MapInfo {
+export function applyOpsToMap<Fields extends MapFields>(map: Fields, ops: readonly PendingOp[]): Fields {
   return ops.reduce((current, { change }) => ({ ...current, ...change.fields }), map);
 }

@@ -23,7 +23,7 @@ export interface SenderListener {
 
 /** Sends one map's waiting ops in order, one transaction at a time. */
 export class QueueSender {
-  private readonly retryTimer: Timer;
+  private readonly sendTimer: Timer;
   private maxBatchSize = MAX_COMMIT_WRITES;
   private failureCount = 0;
   private isSending = false;
@@ -36,29 +36,32 @@ export class QueueSender {
     private readonly queue: OpQueue,
     private readonly listener: SenderListener,
   ) {
-    this.retryTimer = new Timer(context.clock, () => void this.drainQueue());
+    this.sendTimer = new Timer(context.clock, () => void this.drainQueue());
   }
 
   get isFailing(): boolean {
     return this.failureCount >= OUTAGE_FAILURE_COUNT;
   }
 
-  /** Sends new ops, unless the queue is backing off or its map is over the plan's limit. */
+  /**
+   * Sends new ops, unless the queue is backing off or its map is over the plan's limit.
+   * The request starts in a later task, so it does not delay the edit's render, and one event's ops share it.
+   */
   sendWaitingOps(): void {
-    if (!this.retryTimer.isRunning && !this.queue.isOverLimit) void this.drainQueue();
+    if (!this.sendTimer.isRunning && !this.queue.isOverLimit) this.sendTimer.restart(0);
   }
 
   /** Skips the backoff, and also retries a map that is over the plan's limit. */
   retryNow(): void {
     this.isRetryRequested = true;
     this.failureCount = 0;
-    this.retryTimer.cancel();
+    this.sendTimer.cancel();
     void this.drainQueue();
   }
 
   stop(): void {
     this.isStopped = true;
-    this.retryTimer.cancel();
+    this.sendTimer.cancel();
   }
 
   private async drainQueue(): Promise<void> {
@@ -86,11 +89,11 @@ export class QueueSender {
     if (this.isStopped) return;
     if (!(error instanceof ServerError)) this.context.reportError(error);
     if (this.isRetryRequested) {
-      this.retryTimer.restart(0);
+      this.sendTimer.restart(0);
     } else if (isServerError(error, 'map-limit')) {
       this.markOverLimit();
     } else {
-      this.retryTimer.restart(getBackoffDelayMs(this.failureCount));
+      this.sendTimer.restart(getBackoffDelayMs(this.failureCount));
       this.failureCount += 1;
     }
   }

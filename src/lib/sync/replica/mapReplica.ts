@@ -32,7 +32,7 @@ export class MapReplica {
   private echoedOps: PendingOp[] = [];
   private failureCount = 0;
   private isClosed = false;
-  private readonly retryTimer: Timer;
+  private readonly subscribeTimer: Timer;
   private readonly saveTimer: Timer;
   private readonly echoTimer: Timer;
 
@@ -45,7 +45,7 @@ export class MapReplica {
   ) {
     this.copy = new LocalCopy(context, queue.mapId);
     this.view = new MapView(this.copy, queue);
-    this.retryTimer = new Timer(context.clock, () => this.resubscribe());
+    this.subscribeTimer = new Timer(context.clock, () => this.resubscribe());
     this.saveTimer = new Timer(context.clock, () => void this.save());
     this.echoTimer = new Timer(context.clock, () => this.handleEchoTimeout());
   }
@@ -64,7 +64,8 @@ export class MapReplica {
     this.isLoaded = true;
     this.view.populateDocument();
     this.onChange();
-    this.resubscribe();
+    // In a later task, so that the stored copy is drawn before the listeners are set up.
+    this.subscribeTimer.restart(0);
   }
 
   resubscribe(): void {
@@ -129,7 +130,7 @@ export class MapReplica {
   }
 
   private unsubscribe(): void {
-    this.retryTimer.cancel();
+    this.subscribeTimer.cancel();
     this.subscription?.stop();
     this.subscription = null;
   }
@@ -138,7 +139,7 @@ export class MapReplica {
     if (!(error instanceof ServerError)) this.context.reportError(error);
     this.unsubscribe();
     if (isServerError(error, 'timeout')) this.onListenerTimeout();
-    this.retryTimer.restart(getBackoffDelayMs(this.failureCount));
+    this.subscribeTimer.restart(getBackoffDelayMs(this.failureCount));
     this.failureCount += 1;
     this.onChange();
   }
