@@ -12,17 +12,14 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
 
 import type { MapTheme } from '@/constants/mapThemes';
-import { colors, radii, spacing } from '@/constants/tokens';
 import { getEdgeScrollVelocity, type Viewport } from '@/src/lib/canvas/camera';
-import type { DropTarget } from '@/src/lib/canvas/dropTarget';
 import { getRenderScale } from '@/src/lib/canvas/scene';
 import type { DragState, TouchController } from '@/src/lib/canvas/touchController';
 import { readCamera, writeCamera, type SharedCamera } from '@/src/lib/canvas/useCamera';
 import type { Point } from '@/src/lib/model/layout/geometry';
-import { getTopicLabel } from '@/src/lib/model/text';
 
-import { AppText } from '../AppText';
 import { canvasStyles, GLIDE_DURATION_MS } from './canvasStyles';
+import { DropCaption } from './DropCaption';
 import { TopicBody } from './TopicBody';
 
 const DRAGGED_OPACITY = 0.88;
@@ -35,18 +32,6 @@ interface DragOverlayProps {
   pointer: SharedValue<Point>;
   viewport: Viewport;
   theme: MapTheme;
-}
-
-function describeDrop({ kind, reference }: DropTarget): string {
-  const name = `“${getTopicLabel(reference.node.box.text)}”`;
-  const descriptions = {
-    reparent: `Move into ${name}`,
-    before: `Move above ${name}`,
-    after: `Move below ${name}`,
-    position: 'Place here',
-    invalid: 'Can’t drop on its own branch',
-  };
-  return descriptions[kind];
 }
 
 function DraggedTopic({
@@ -123,31 +108,11 @@ export function DragOverlay(props: DragOverlayProps): ReactElement | null {
   return (
     <View style={styles.overlay}>
       <DraggedTopic {...props} drag={drag} />
-      {drag.target && (
-        <View style={[styles.caption, { marginTop: props.viewport.insetTop + spacing.sm }]}>
-          <AppText
-            variant="label"
-            tone={drag.target.kind === 'invalid' ? 'danger' : 'primary'}
-            numberOfLines={1}
-          >
-            {describeDrop(drag.target)}
-          </AppText>
-        </View>
-      )}
+      <DropCaption touchController={props.touchController} insetTop={props.viewport.insetTop} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  caption: {
-    alignSelf: 'center',
-    maxWidth: '86%',
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.pill,
-    borderWidth: 1,
-    borderColor: colors.borderEmphasis,
-    backgroundColor: colors.toolbar,
-  },
 });

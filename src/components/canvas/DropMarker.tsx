@@ -22,7 +22,7 @@ interface DropMarkerProps {
 
 /** Marks where a dragged topic would go: a ring on its new parent, or a bar between its new siblings. */
 export function DropMarker({ touchController, theme, renderScale }: DropMarkerProps): ReactElement | null {
-  const target = useStore(touchController.dragStore, ({ drag }) => drag?.target);
+  const target = useStore(touchController.dragStore, (state) => state.target);
   if (!target || target.kind === 'position') return null;
   const { kind, reference } = target;
   if (kind === 'reparent' || kind === 'invalid') {

@@ -223,15 +223,22 @@ export class SceneStore {
   private requestFrame(): void {
     this.frameRequest ??= requestAnimationFrame(() => {
       this.frameRequest = undefined;
-      const mountedTopics = this.getSnapshot().scene.topics;
-      if (this.isSceneStale()) this.completeScene = this.buildCompleteScene();
-      this.hasOutdatedTopics = false;
-      const mountBudget = this.getFrameMountBudget();
-      const scene = deferMounts(this.completeScene, mountedTopics, mountBudget, this.camera);
-      if (scene.deferredTopics.length > 0 && mountBudget > 0) this.requestFrame();
-      // A frame that may not mount does not unmount either, which leaves it only the vector layer to update.
-      this.publishScene(mountBudget > 0 ? scene : { ...scene, topics: mountedTopics });
+      this.drawFrame();
     });
+  }
+
+  private drawFrame(): void {
+    const mountedTopics = this.getSnapshot().scene.topics;
+    const isRebuilding = this.isSceneStale();
+    if (isRebuilding) this.completeScene = this.buildCompleteScene();
+    this.hasOutdatedTopics = false;
+    const mountBudget = this.getFrameMountBudget();
+    // A moving frame has no time both to rebuild the scene and to mount topics.
+    const canMount = mountBudget > 0 && !(isRebuilding && this.isMoving);
+    const scene = deferMounts(this.completeScene, mountedTopics, canMount ? mountBudget : 0, this.camera);
+    if (mountBudget > 0 && (!canMount || scene.deferredTopics.length > 0)) this.requestFrame();
+    // A frame that may not mount does not unmount either, which leaves it only the vector layer to update.
+    this.publishScene(canMount ? scene : { ...scene, topics: mountedTopics });
   }
 
   private redrawScene(): Scene {

@@ -20,9 +20,14 @@ export interface DragState {
   grabOffset: Point;
   scale: number;
   hasMoved: boolean;
-  target: DropTarget | null;
   /** Set on release: the screen point to which the dragged copy animates before it disappears. */
   landingPoint: Point | null;
+}
+
+interface DragStoreState {
+  drag: DragState | null;
+  /** Separate from `drag`, so that a new target does not re-render the dragged copy. */
+  target: DropTarget | null;
 }
 
 export type TouchHandlers = Pick<MapCanvasProps, 'onTap' | 'onLongPress' | 'onDrop'>;
@@ -35,7 +40,7 @@ interface TouchEffects {
 
 /** Turns taps and long presses, given as screen points with the camera of that moment, into canvas events. */
 export class TouchController {
-  readonly dragStore = createStore<{ drag: DragState | null }>(() => ({ drag: null }));
+  readonly dragStore = createStore<DragStoreState>(() => ({ drag: null, target: null }));
   private handlers: TouchHandlers = {};
   private lastTap: { targetKey: string; time: number } | undefined;
   private press: { topicId: string; pointer: Point } | undefined;
@@ -83,7 +88,6 @@ export class TouchController {
       grabOffset,
       scale: camera.scale,
       hasMoved: false,
-      target: null,
       landingPoint: null,
     });
   };
@@ -92,11 +96,12 @@ export class TouchController {
     const drag = this.getActiveDrag();
     if (!drag || !this.hasPressMoved(pointer)) return;
     const target = this.findTarget(drag, pointer, camera);
+    const previousTarget = this.dragStore.getState().target;
     const isSameTarget =
-      target?.kind === drag.target?.kind && target?.reference.id === drag.target?.reference.id;
+      target?.kind === previousTarget?.kind && target?.reference.id === previousTarget?.reference.id;
     if (drag.hasMoved && isSameTarget) return;
     if (target && target.kind !== 'position') this.effects.playHaptic('tap');
-    this.setDrag({ ...drag, hasMoved: true, target });
+    this.dragStore.setState({ drag: drag.hasMoved ? drag : { ...drag, hasMoved: true }, target });
   };
 
   /** `isCancelled` is true when a second finger or the system interrupted the press. */
@@ -136,7 +141,7 @@ export class TouchController {
     }
     const placed = this.store.layout.getPlacedTopic(drag.placed.id);
     const landingPoint = placed && convertMapToScreen(placed, camera, this.store.settings.viewport);
-    this.setDrag(landingPoint ? { ...drag, target: null, landingPoint } : null);
+    this.setDrag(landingPoint ? { ...drag, landingPoint } : null);
   }
 
   private findTarget(
@@ -160,6 +165,6 @@ export class TouchController {
   }
 
   private setDrag(drag: DragState | null): void {
-    this.dragStore.setState({ drag });
+    this.dragStore.setState({ drag, target: null });
   }
 }

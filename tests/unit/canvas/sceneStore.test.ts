@@ -56,10 +56,18 @@ describe('mounting', () => {
     expect(subpathCount).toBeLessThan(50);
   });
 
-  test('a pan mounts few topics a frame', () => {
+  test('the frame of a pan that rebuilds the scene mounts nothing', () => {
     const store = createTestStore(createLargeDocument());
+    const mountedIds = getMountedIds(store);
     moveCameraTo(store, 'A50');
     jest.advanceTimersByTime(FRAME_MS);
+    expect(getMountedIds(store)).toEqual(mountedIds);
+  });
+
+  test('the next frame of a pan mounts few topics', () => {
+    const store = createTestStore(createLargeDocument());
+    moveCameraTo(store, 'A50');
+    jest.advanceTimersByTime(2 * FRAME_MS);
     expect(getMountedIds(store)).toHaveLength(MOUNT_BUDGETS.moving);
   });
 

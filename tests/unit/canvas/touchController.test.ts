@@ -113,10 +113,10 @@ describe.each([0.25, 1, 3])('drag at scale %d', (scale) => {
 });
 
 test('a drag over a descendant previews an invalid drop', () => {
-  const { store, controller, getDrag } = createCanvas();
+  const { store, controller } = createCanvas();
   controller.startPress(getScreenPoint(store, 'A'), store.camera);
   controller.movePress(getScreenPoint(store, 'A2'), store.camera);
-  expect(getDrag().target.kind).toBe('invalid');
+  expect(controller.dragStore.getState().target.kind).toBe('invalid');
 });
 
 test('a rejected drop snaps back', () => {
