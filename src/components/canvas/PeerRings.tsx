@@ -1,45 +1,37 @@
-import type { ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { MapTheme } from '@/constants/mapThemes';
 import type { PeerSelection } from '@/src/lib/canvas/canvasView';
+import { layoutPeerTags, PEER_TAG, PEER_TAG_FONT, type PeerTag } from '@/src/lib/canvas/peerTags';
 import type { Scene } from '@/src/lib/canvas/scene';
 import { getContrastColors } from '@/src/lib/canvas/topicAppearance';
-import { measureText, type Font } from '@/src/lib/model/layout/textWidth';
-import { truncateText } from '@/src/lib/model/text';
+import type { PlacedTopic } from '@/src/lib/model/layout/layoutNode';
 
+import { arePlacedPropsEqual } from './arePlacedPropsEqual';
 import { CanvasText } from './CanvasText';
 import { TopicRing } from './TopicRing';
 
-const NAME_FONT: Font = { weight: 'extraBold', size: 11 };
-const NAME_TAG = { height: 17, paddingX: 7, gap: 4, maxNameLength: 16 } as const;
+type PeerGroup = [PeerSelection, ...PeerSelection[]];
 
-function getFirstName({ name }: PeerSelection): string {
-  return truncateText(name.trim().split(/\s+/)[0] ?? '', NAME_TAG.maxNameLength);
-}
-
-function measureNameTag(peer: PeerSelection): number {
-  return measureText(getFirstName(peer), NAME_FONT) + 2 * NAME_TAG.paddingX;
-}
-
-function NameTag({ peer, left, unit }: { peer: PeerSelection; left: number; unit: number }): ReactElement {
-  const width = measureNameTag(peer);
+function NameTag({ tag: { label, color, left, width }, unit }: { tag: PeerTag; unit: number }): ReactElement {
   return (
     <View
       style={{
         position: 'absolute',
         left: left * unit,
-        top: -(NAME_TAG.height + NAME_TAG.gap) * unit,
+        top: -(PEER_TAG.height + PEER_TAG.gap) * unit,
         width: width * unit,
-        height: NAME_TAG.height * unit,
-        borderRadius: NAME_TAG.height * unit,
-        backgroundColor: peer.color,
+        height: PEER_TAG.height * unit,
+        borderRadius: PEER_TAG.height * unit,
+        backgroundColor: color,
       }}
     >
       <CanvasText
-        lines={[getFirstName(peer)]}
-        font={NAME_FONT}
-        lineHeight={NAME_TAG.height}
-        color={getContrastColors(peer.color).text}
+        lines={[label]}
+        font={PEER_TAG_FONT}
+        lineHeight={PEER_TAG.height}
+        color={getContrastColors(color).text}
         left={0}
         top={0}
         width={width}
@@ -49,36 +41,60 @@ function NameTag({ peer, left, unit }: { peer: PeerSelection; left: number; unit
   );
 }
 
+interface PeerRingProps {
+  placed: PlacedTopic;
+  theme: MapTheme;
+  renderScale: number;
+  peers: PeerGroup;
+  isOuter: boolean;
+}
+
+const PeerRing = memo(function PeerRing({ peers, ...ringProps }: PeerRingProps): ReactElement {
+  const [{ userId, color }] = peers;
+  const unit = ringProps.renderScale * ringProps.placed.node.box.fontScale;
+  return (
+    <TopicRing {...ringProps} testID={`peer-ring-${userId}`} color={color}>
+      {layoutPeerTags(peers).map((tag, index) => (
+        <NameTag key={index} tag={tag} unit={unit} />
+      ))}
+    </TopicRing>
+  );
+}, arePlacedPropsEqual);
+
+function groupPeersByTopicId(peers: readonly PeerSelection[]): Map<string | null, PeerGroup> {
+  const groups = new Map<string | null, PeerGroup>();
+  for (const peer of peers) {
+    const group = groups.get(peer.topicId);
+    if (group) group.push(peer);
+    else groups.set(peer.topicId, [peer]);
+  }
+  return groups;
+}
+
 interface PeerRingsProps {
   scene: Scene;
   renderScale: number;
   peers: readonly PeerSelection[];
-  selectedTopicId?: string | null;
+  selectedTopicId: string | null;
 }
 
-/** A named ring on each teammate's selection. The names of teammates on one topic line up side by side. */
+/** A named ring on each topic that teammates have selected, in the colour of the first of them. */
 export function PeerRings({ scene, renderScale, peers, selectedTopicId }: PeerRingsProps): ReactElement {
+  const peersByTopicId = useMemo(() => groupPeersByTopicId(peers), [peers]);
   return (
     <>
-      {peers.map((peer, index) => {
-        const placed = scene.topics.find(({ id }) => id === peer.topicId);
-        if (!placed) return null;
-        const tagLeft = peers
-          .slice(0, index)
-          .filter(({ topicId }) => topicId === peer.topicId)
-          .reduce((left, earlierPeer) => left + measureNameTag(earlierPeer) + NAME_TAG.gap, 0);
+      {scene.topics.map((placed) => {
+        const topicPeers = peersByTopicId.get(placed.id);
+        if (!topicPeers) return null;
         return (
-          <TopicRing
-            key={`${peer.userId}/${placed.id}`}
-            testID={`peer-ring-${peer.userId}`}
+          <PeerRing
+            key={placed.id}
             placed={placed}
             theme={scene.theme}
             renderScale={renderScale}
-            color={peer.color}
+            peers={topicPeers}
             isOuter={placed.id === selectedTopicId}
-          >
-            <NameTag peer={peer} left={tagLeft} unit={renderScale * placed.node.box.fontScale} />
-          </TopicRing>
+          />
         );
       })}
     </>

@@ -1,10 +1,11 @@
+import { router } from 'expo-router';
 import { memo, useEffect, useRef, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { colors, spacing } from '@/constants/tokens';
 import { useUserId } from '@/src/lib/account/session';
-import { navigateToMap } from '@/src/lib/maps/navigateToMap';
+import { preloadMap } from '@/src/lib/maps/preloadMap';
 import type { MapActions } from '@/src/lib/maps/useMapActions';
 import type { ListedMap } from '@/src/lib/maps/useMaps';
 import { useSyncEngine } from '@/src/lib/mapSync/syncContext';
@@ -42,9 +43,11 @@ export const MyMapRow = memo(function MyMapRow({ map, now, actionsRef }: MyMapRo
   const editTime = formatEditTime(map.updatedAt, now);
   const editCaption = isOwner ? `Edited ${editTime}` : editTime;
 
-  function openMap(): void {
+  async function openMap(): Promise<void> {
     // A swipe with a mouse also ends in a press.
-    if (!isSwipingRef.current) void navigateToMap(engine, map.id);
+    if (isSwipingRef.current) return;
+    await preloadMap(engine, map.id);
+    router.navigate(`/map/${map.id}`);
   }
 
   function showRowMenu(): void {
@@ -92,7 +95,7 @@ export const MyMapRow = memo(function MyMapRow({ map, now, actionsRef }: MyMapRo
         caption={map.isPending ? 'Waiting to sync' : editCaption}
         captionPrefix={isOwner ? undefined : map.ownerName}
         badge={<Badge label={ROLE_LABELS[role]} variant={isOwner ? 'accent' : 'neutral'} />}
-        onPress={openMap}
+        onPress={() => void openMap()}
         onMenu={showRowMenu}
       />
     </Swipeable>

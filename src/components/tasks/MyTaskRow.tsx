@@ -1,10 +1,11 @@
+import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/constants/tokens';
 import { AppText } from '@/src/components/AppText';
 import { Touchable } from '@/src/components/Touchable';
-import { navigateToMap } from '@/src/lib/maps/navigateToMap';
+import { preloadMap } from '@/src/lib/maps/preloadMap';
 import { useSyncEngine } from '@/src/lib/mapSync/syncContext';
 import { RECORD_DEFAULTS } from '@/src/lib/model/records';
 import { PRIORITY_LABELS } from '@/src/lib/model/taskPriority';
@@ -34,6 +35,12 @@ export const MyTaskRow = memo(function MyTaskRow({
   const { mapId, mapTitle, topicId, priority, done } = task;
   const title = getTopicLabel(task.topicText);
   const hasDefaultPriority = priority === RECORD_DEFAULTS.tasks.priority;
+
+  async function openTopic(): Promise<void> {
+    await preloadMap(engine, mapId);
+    router.navigate({ pathname: '/map/[id]', params: { id: mapId, topic: topicId } });
+  }
+
   return (
     <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
       <Touchable
@@ -47,7 +54,7 @@ export const MyTaskRow = memo(function MyTaskRow({
       </Touchable>
       <Touchable
         accessibilityHint="Opens the topic on its map"
-        onPress={() => void navigateToMap(engine, mapId, topicId)}
+        onPress={() => void openTopic()}
         style={styles.summary}
       >
         <View style={styles.texts}>

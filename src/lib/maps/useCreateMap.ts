@@ -10,6 +10,7 @@ import { createId } from '@/src/lib/model/ids';
 import { deriveMapTitle } from '@/src/lib/model/mapTitle';
 import { showToast } from '@/src/lib/overlays/toasts';
 
+import { preloadMap } from './preloadMap';
 import { useMapCapacity } from './useMapCapacity';
 
 interface NewMap {
@@ -45,9 +46,11 @@ export function useCreateMap(): (newMap?: NewMap) => Promise<string | null> {
     isCreatingRef.current = true;
     try {
       const mapId = (await requestMapCapacity()) ? await enqueueMap(newMap) : null;
+      if (!mapId) return null;
+      await preloadMap(engine, mapId);
       // From Import or another map's editor, the new map replaces that screen, so that Back leads to My Maps.
       const navigationMethod = navigation.getState()?.type === 'tab' ? 'push' : 'replace';
-      if (mapId) router[navigationMethod](newMap.content ? `/map/${mapId}` : `/map/${mapId}?new=1`);
+      router[navigationMethod](newMap.content ? `/map/${mapId}` : `/map/${mapId}?new=1`);
       return mapId;
     } catch (error) {
       reportError(error);

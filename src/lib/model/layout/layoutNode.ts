@@ -47,6 +47,11 @@ export function hasManualPosition(topic: Topic): boolean {
   return topic.x !== 0 || topic.y !== 0;
 }
 
+/** Counts folded children too. */
+export function hasChildren({ children, hiddenCount }: LayoutNode): boolean {
+  return children.length > 0 || hiddenCount > 0;
+}
+
 function getFoldToggleWidth(hiddenCount: number): number {
   if (hiddenCount === 0) return FOLD_TOGGLE.height;
   return Math.ceil(measureText(String(hiddenCount), BADGE_FONT)) + 2 * FOLD_TOGGLE.paddingX;
