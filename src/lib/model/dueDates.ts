@@ -12,6 +12,8 @@ import type { Task } from './records';
 export const calendarDateSchema = z.iso.date();
 
 const RELATIVE_DAY_LABELS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+/** Formatting a date costs ten times as much as laying out its topic, and tasks share few dates. */
+const dueDateLabelCache = new Map<string, string>();
 
 /** The calendar date of `date` in the device's time zone. */
 export function toCalendarDate(date: Date): string {
@@ -36,13 +38,20 @@ export function formatDayAndMonth(date: Date | number, today: Date | number): st
   return format(date, isSameYear(date, today) ? 'd MMM' : 'd MMM yyyy');
 }
 
-/** The shortest unambiguous label: "Today", "Fri" within the coming week, otherwise "15 Jan". */
-export function formatDueDate(dueDate: string | null, today: string): string {
-  if (dueDate === null) return 'No date';
+function createDueDateLabel(dueDate: string, today: string): string {
   const date = parseCalendarDate(dueDate);
   const dayOffset = differenceInCalendarDays(date, parseCalendarDate(today));
   if (dayOffset > 1 && dayOffset < daysInWeek) return format(date, 'EEE');
   return RELATIVE_DAY_LABELS[dayOffset] ?? formatDayAndMonth(date, parseCalendarDate(today));
+}
+
+/** The shortest unambiguous label: "Today", "Fri" within the coming week, otherwise "15 Jan". */
+export function formatDueDate(dueDate: string | null, today: string): string {
+  if (dueDate === null) return 'No date';
+  const cacheKey = `${dueDate}/${today}`;
+  const label = dueDateLabelCache.get(cacheKey) ?? createDueDateLabel(dueDate, today);
+  dueDateLabelCache.set(cacheKey, label);
+  return label;
 }
 
 /** "Fri 15 Jan". */

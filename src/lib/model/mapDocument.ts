@@ -81,8 +81,8 @@ export class MapDocument {
   }
 
   /** Includes deleted records. */
-  hasRecords(entity: Entity): boolean {
-    return this.records[entity].size > 0;
+  countRecords(entity: Entity): number {
+    return this.records[entity].size;
   }
 
   getTopic(topicId: string): Topic | undefined {
@@ -97,6 +97,10 @@ export class MapDocument {
 
   getChildIds(topicId: string): readonly string[] {
     return this.tree.getChildIds(topicId);
+  }
+
+  getSiblingIndex(topicId: string): number {
+    return this.tree.getSiblingIndex(topicId);
   }
 
   isRepaired(topicId: string): boolean {

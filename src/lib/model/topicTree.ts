@@ -11,6 +11,7 @@ interface TreeNode {
   isRemoved: boolean;
   /** The parent after repair. */
   parent: TreeNode | undefined;
+  siblingIndex: number;
   children: TreeNode[];
   childIds: readonly string[];
   /** The number of the last walk towards the root that passed this node. */
@@ -25,6 +26,7 @@ function createNode(id: string): TreeNode {
     order: 0,
     isRemoved: false,
     parent: undefined,
+    siblingIndex: 0,
     children: [],
     childIds: NO_IDS,
     walkNumber: 0,
@@ -52,6 +54,10 @@ export class TopicTree {
 
   getChildIds(topicId: string): readonly string[] {
     return this.nodes.get(topicId)?.childIds ?? NO_IDS;
+  }
+
+  getSiblingIndex(topicId: string): number {
+    return this.nodes.get(topicId)?.siblingIndex ?? 0;
   }
 
   isRepaired(topicId: string): boolean {
@@ -103,6 +109,7 @@ export class TopicTree {
     for (const parent of changedParents) {
       parent.children = parent.children.filter((child) => child.parent === parent).sort(compareSiblings);
       parent.childIds = parent.children.map((child) => child.id);
+      parent.children.forEach((child, index) => (child.siblingIndex = index));
       changedParentIds.add(parent.id);
     }
     return changedParentIds;

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { addConnection } from '@/src/lib/model/commands/connections';
 import { addTopic } from '@/src/lib/model/commands/insertBranch';
 import { moveTopic, positionTopic } from '@/src/lib/model/commands/moveTopic';
 import { createRootDocument } from '@/src/lib/model/commands/populateMap';
@@ -201,4 +202,17 @@ test('an edit keeps the box of an ancestor whose content is unchanged', () => {
   const { box } = layout.getPlacedTopic('A').node;
   document.applyPatches([updateRecordPatch('topics', 'A11', { text: 'Renamed' })]);
   expect(layout.getPlacedTopic('A').node.box).toBe(box);
+});
+
+test('a focused branch with fewer topics than the map has connections draws its own connection once', () => {
+  const document = createTestDocument(OUTLINE);
+  for (const [fromId, toId] of [
+    ['B', 'B1'],
+    ['B', 'A'],
+    ['A1', 'B1'],
+    ['A1', 'A2'],
+  ])
+    document.applyPatches(addConnection(document, fromId, toId).patches);
+  const curves = getConnectionCurves(createTestLayout(document, { focusTopicId: 'B' }));
+  expect(curves).toMatchObject([{ connection: { fromTopicId: 'B', toTopicId: 'B1' } }]);
 });

@@ -97,12 +97,12 @@ function routeAsArc(from: PlacedTopic, to: PlacedTopic, origin: Point): Curve {
   };
 }
 
-/** Undefined when either topic is hidden. */
-function getConnectionCurve(layout: MapLayout, connection: Connection): ConnectionCurve | undefined {
-  const from = layout.getPlacedTopic(connection.fromTopicId);
-  const to = layout.getPlacedTopic(connection.toTopicId);
-  if (!from || !to) return undefined;
-
+function getConnectionCurve(
+  connection: Connection,
+  from: PlacedTopic,
+  to: PlacedTopic,
+  origin: Point,
+): ConnectionCurve {
   const { fontScale } = from.node.box;
   const text = connection.label.trim();
   const { lines, width: textWidth } = wrapText(text, BADGE_FONT, CONNECTION_LABEL.maxTextWidth);
@@ -110,7 +110,7 @@ function getConnectionCurve(layout: MapLayout, connection: Connection): Connecti
   const height = (lines.length * CONNECTION_LABEL.lineHeight + 2 * CONNECTION_LABEL.paddingY) * fontScale;
 
   const isSameColumn = Math.abs(from.x - to.x) < (from.width + to.width) / 2;
-  const curve = isSameColumn ? routeBesideColumn(from, to, width) : routeAsArc(from, to, layout.origin);
+  const curve = isSameColumn ? routeBesideColumn(from, to, width) : routeAsArc(from, to, origin);
   const frame = { ...getCurvePoint(curve, 0.5), width, height };
   const hull = uniteRects(
     getBoundingRect(curve.start, curve.end),
@@ -124,10 +124,14 @@ function getConnectionCurve(layout: MapLayout, connection: Connection): Connecti
   };
 }
 
+/** Leaves out connections to hidden topics. */
 export function getConnectionCurves(layout: MapLayout): ConnectionCurve[] {
-  return layout.document
-    .getConnections()
-    .flatMap((connection) => getConnectionCurve(layout, connection) ?? []);
+  const placeTopic = layout.createTopicPlacer();
+  return layout.listConnections().flatMap((connection) => {
+    const from = placeTopic(connection.fromTopicId);
+    const to = placeTopic(connection.toTopicId);
+    return from && to ? getConnectionCurve(connection, from, to, layout.origin) : [];
+  });
 }
 
 export function getDistanceToCurve(point: Point, curve: Curve): number {

@@ -1,6 +1,6 @@
 import { isTopicFolded, type FoldOverrides } from '../folding';
 import type { MapDocument } from '../mapDocument';
-import { ROOT_TOPIC_ID, type BranchSide, type Topic } from '../records';
+import { ROOT_TOPIC_ID, type BranchSide, type Connection, type Topic } from '../records';
 import { doRectsIntersect, getFrameRect, type Point, type Rect } from './geometry';
 import {
   createLayoutNode,
@@ -89,29 +89,43 @@ export class MapLayout {
     const depth = pathIds.length - 1;
     const node = this.getNode(topic, depth, side);
     this.previousBoxesById.clear();
-    const branchIndex =
-      pathIds[1] === undefined ? 0 : document.getChildIds(ROOT_TOPIC_ID).indexOf(pathIds[1]);
+    const branchIndex = pathIds[1] === undefined ? 0 : document.getSiblingIndex(pathIds[1]);
     const { width, height } = node;
     return { id: topic.id, node, parent: null, ...this.origin, width, height, depth, branchIndex };
   }
 
   /** Undefined for a topic that is deleted, folded away or outside the focus. */
   getPlacedTopic(topicId: string): PlacedTopic | undefined {
+    return this.createTopicPlacer()(topicId);
+  }
+
+  /** A getPlacedTopic for many calls, which places each ancestor once. It is valid until the layout changes. */
+  createTopicPlacer(): (topicId: string) => PlacedTopic | undefined {
     const topTopic = this.getTopTopic();
-    if (!topTopic) return undefined;
-    const path: LayoutNode[] = [];
-    for (let id: string | null = topicId; id !== topTopic.id; id = this.document.getParentId(id)) {
-      if (id === null) return undefined;
-      const node = this.nodesById.get(id);
-      if (!node) return undefined;
-      path.push(node);
-    }
-    let placed = topTopic;
-    for (const node of path.reverse()) {
-      if (placed.node.hiddenCount > 0) return undefined;
-      placed = placeChild(placed, node);
-    }
-    return placed;
+    const placedById = new Map(topTopic && [[topTopic.id, topTopic]]);
+    const placeTopic = (topicId: string): PlacedTopic | undefined => {
+      const cached = placedById.get(topicId);
+      if (cached) return cached;
+      const node = this.nodesById.get(topicId);
+      const parentId = this.document.getParentId(topicId);
+      if (!node || parentId === null) return undefined;
+      const parent = placeTopic(parentId);
+      if (!parent || parent.node.hiddenCount > 0) return undefined;
+      const placed = placeChild(parent, node);
+      placedById.set(topicId, placed);
+      return placed;
+    };
+    return placeTopic;
+  }
+
+  /** At least the connections between visible topics. A small part of a map does not list all of the map's. */
+  listConnections(): Connection[] {
+    const { document } = this;
+    if (!this.getTopTopic()) return [];
+    if (document.countRecords('connections') <= this.nodesById.size) return document.getConnections();
+    return [...this.nodesById.keys()].flatMap((topicId) =>
+      document.getTopicConnections(topicId).filter(({ fromTopicId }) => fromTopicId === topicId),
+    );
   }
 
   /** Visits, parents first, every topic whose branch bounds intersect `region`. */

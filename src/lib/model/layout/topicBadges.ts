@@ -30,7 +30,7 @@ export function listTopicBadges(document: MapDocument, topic: Topic, today: stri
     );
   }
   // Branch totals cost a walk of the whole tree, which a map without tasks can skip.
-  if (document.hasRecords('tasks') && document.getChildIds(topic.id).length > 0) {
+  if (document.countRecords('tasks') > 0 && document.getChildIds(topic.id).length > 0) {
     const stats = document.getBranchStats(topic.id);
     const taskCount = stats.taskCount - (task ? 1 : 0);
     const doneCount = stats.doneTaskCount - (task?.done ? 1 : 0);
@@ -43,7 +43,7 @@ export function listTopicBadges(document: MapDocument, topic: Topic, today: stri
   if (topic.links.length > 0) badges.push(createCountBadge('links', topic.links.length, 'link'));
   const fileCount = topic.attachmentIds.length > 0 ? document.getAttachments(topic.id).length : 0;
   if (fileCount > 0) badges.push(createCountBadge('files', fileCount, 'file'));
-  if (document.hasRecords('recovered') && document.getRecoveredTexts(topic.id).length > 0) {
+  if (document.countRecords('recovered') > 0 && document.getRecoveredTexts(topic.id).length > 0) {
     badges.push({ kind: 'recovered', label: '2 versions', description: 'has two versions' });
   }
   return badges;
