@@ -14,8 +14,8 @@ interface FirstRunGateProps {
 
 /** An account without a name is new: it is asked for one, and then sees each offer once. */
 export function FirstRunGate({ profile, children }: FirstRunGateProps): ReactNode {
-  const isPasskeySupported = useIsPasskeySupported();
   const [nextOffer, setNextOffer] = useState<'passkey' | 'trial' | null>(null);
+  const isPasskeySupported = useIsPasskeySupported(nextOffer !== null);
 
   if (profile?.displayName === '') {
     if (nextOffer === null) setNextOffer('passkey');

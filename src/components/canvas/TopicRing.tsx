@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 
 import type { MapTheme } from '@/constants/mapThemes';
 import { getCornerRadius } from '@/src/lib/canvas/topicAppearance';
 import type { PlacedTopic } from '@/src/lib/model/layout/layoutNode';
 
+import { arePlacedPropsEqual } from './arePlacedPropsEqual';
 import { GlidingView } from './GlidingView';
 
 const RING = { width: 2, offset: 5, nestingStep: 3 } as const;
@@ -19,7 +20,7 @@ interface TopicRingProps {
   children?: ReactNode;
 }
 
-export function TopicRing({
+export const TopicRing = memo(function TopicRing({
   placed,
   theme,
   renderScale,
@@ -48,4 +49,4 @@ export function TopicRing({
       {children}
     </GlidingView>
   );
-}
+}, arePlacedPropsEqual);

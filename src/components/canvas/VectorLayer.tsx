@@ -64,7 +64,11 @@ interface VectorLayerProps {
  * The grid, branches, connections and boxes of deferred topics in the scene's region.
  * Android allocates a bitmap of the Svg's size, so that size is the region's on screen, never the map's.
  */
-export function VectorLayer({ scene, hasGrid, selectedConnectionId }: VectorLayerProps): ReactElement {
+export const VectorLayer = memo(function VectorLayer({
+  scene,
+  hasGrid,
+  selectedConnectionId,
+}: VectorLayerProps): ReactElement {
   const { region, scale, theme } = scene;
   const { width, height } = getRectFrame(region);
   return (
@@ -110,4 +114,4 @@ export function VectorLayer({ scene, hasGrid, selectedConnectionId }: VectorLaye
       )}
     </Svg>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { memo, useMemo, useRef, useState, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,14 +24,18 @@ import { SearchBar } from './SearchBar';
 /** Used until the bottom panel has been measured. */
 const ESTIMATED_PANEL_HEIGHT = 130;
 
-function BottomPanel({ onFit }: { onFit: () => void }): ReactElement {
+const BottomPanel = memo(function BottomPanel({
+  canvasRef,
+}: {
+  canvasRef: RefObject<MapCanvasHandle | null>;
+}): ReactElement {
   const isTyping = useEditorState((state) => state.draft !== null);
   const isSearching = useEditorState((state) => state.isSearching);
   const isConnecting = useEditorState((state) => state.connect !== null);
   if (isTyping) return <EntryBar />;
   if (isSearching) return <SearchBar />;
-  return isConnecting ? <ConnectBar /> : <EditorControls onFit={onFit} />;
-}
+  return isConnecting ? <ConnectBar /> : <EditorControls onFit={() => canvasRef.current?.fitToContent()} />;
+});
 
 export function EditorWorkspace(): ReactElement {
   const safeArea = useSafeAreaInsets();
@@ -66,7 +70,7 @@ export function EditorWorkspace(): ReactElement {
               style={styles.panel}
               onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
             >
-              <BottomPanel onFit={() => canvasRef.current?.fitToContent()} />
+              <BottomPanel canvasRef={canvasRef} />
             </View>
           </KeyboardStickyView>
         </DeferredMount>

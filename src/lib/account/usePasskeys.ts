@@ -17,12 +17,13 @@ import { useAccountAction, type AccountAction } from './useAccountAction';
 
 const PASSKEYS_QUERY_KEY = ['passkeys'];
 
-/** False until the check has succeeded. */
-export function useIsPasskeySupported(): boolean {
+/** False until the check has succeeded. The check loads the passkey module, and waits for `isEnabled`. */
+export function useIsPasskeySupported(isEnabled = true): boolean {
   const { webUrl } = useServices().config;
   const { data } = useQuery({
     queryKey: ['passkeySupport', webUrl],
     queryFn: () => checkPasskeySupport(webUrl),
+    enabled: isEnabled,
     networkMode: 'always',
     staleTime: Infinity,
   });
