@@ -1,12 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
-import type { PersistedClient, PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+import type {
+  PersistedClient,
+  Persister,
+  PersistQueryClientProviderProps,
+} from '@tanstack/react-query-persist-client';
 import { z } from 'zod';
+import { shallow } from 'zustand/shallow';
 
 import { subscribeToForeground } from '@/src/lib/device/appState';
 import { getIsOnline, subscribeToNetwork } from '@/src/lib/device/network';
 import { getAccountKeyPrefix } from '@/src/lib/model/storageKeys';
+
+import { createChunkedStorage } from './chunkedStorage';
 
 /** Increase it when the data of a persisted query changes shape. A cache of another version is discarded. */
 const CACHE_FORMAT_VERSION = '1';
@@ -50,17 +57,36 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+function createPersister(userId: string): Persister {
+  const persister = createAsyncStoragePersister({
+    storage: createChunkedStorage(AsyncStorage),
+    key: `${getAccountKeyPrefix(userId)}queries`,
+    throttleTime: PERSIST_THROTTLE_MS,
+    deserialize: (text) => persistedClientSchema.parse(JSON.parse(text)) as PersistedClient,
+  });
+  let persistedValues: unknown[] | undefined;
+  return {
+    ...persister,
+    // Called for a change to any query, also one that is not stored, and each write serialises all of them.
+    async persistClient(client) {
+      const values = client.clientState.queries.flatMap(({ queryHash, state }) => [
+        queryHash,
+        state.status,
+        state.data,
+      ]);
+      if (shallow(values, persistedValues)) return;
+      persistedValues = values;
+      await persister.persistClient(client);
+    },
+  };
+}
+
 /** Queries with `meta: { persist: true }` are stored under the account's key prefix. */
 export function createAccountQueryCache(userId: string): AccountQueryCache {
   return {
     client: createQueryClient(),
     persistOptions: {
-      persister: createAsyncStoragePersister({
-        storage: AsyncStorage,
-        key: `${getAccountKeyPrefix(userId)}queries`,
-        throttleTime: PERSIST_THROTTLE_MS,
-        deserialize: (text) => persistedClientSchema.parse(JSON.parse(text)) as PersistedClient,
-      }),
+      persister: createPersister(userId),
       buster: CACHE_FORMAT_VERSION,
       maxAge: Infinity,
       dehydrateOptions: {
