@@ -59,7 +59,14 @@ export class MemoryBackend {
     const listEntries = (entity) =>
       [...document.getRecords(entity)].map((record) => [record.id, { id: record.id, record, updatedAt }]);
     this.maps.set(mapId, {
-      info: mapInfoSchema.parse({ id: mapId, ownerId, title: content.topics[0].text, version: 1, updatedAt }),
+      info: mapInfoSchema.parse({
+        id: mapId,
+        ownerId,
+        roles: { [ownerId]: 'owner' },
+        title: content.topics[0].text,
+        version: 1,
+        updatedAt,
+      }),
       roles: new Map([[ownerId, 'owner']]),
       collections: Object.fromEntries(ENTITIES.map((entity) => [entity, new Map(listEntries(entity))])),
     });

@@ -192,6 +192,24 @@ describe('edits of a member who was removed meanwhile', () => {
   });
 });
 
+test.each([
+  ['is cleared if they have left the map', 'former', null],
+  ['is kept if they can still edit', 'owner', 'owner'],
+])("a restored task's assignee %s", async (_outcome, assigneeId, expectedAssigneeId) => {
+  editor.session.submit([
+    createRecordPatch('tasks', 'A', { topicId: 'A', dueDate: '2027-02-01', assigneeId }),
+  ]);
+  await sync.backend.setRole(MAP_ID, 'editor', 'viewer');
+  await sync.setOnline(editor, true);
+  editor.closeMap();
+  await sync.backend.setRole(MAP_ID, 'editor', 'editor');
+  await restoreFirstEdit(editor);
+  expect(owner.document.getTask('A')).toMatchObject({
+    dueDate: '2027-02-01',
+    assigneeId: expectedAssigneeId,
+  });
+});
+
 describe('a new map that the server refuses for the limit', () => {
   let mapId;
   beforeEach(async () => {

@@ -2,7 +2,7 @@ import { acceptCommand, refuseCommand, type CommandResult } from '@/src/lib/mode
 import { addReplacementTopic } from '@/src/lib/model/commands/deletedTexts';
 import type { IdGenerator } from '@/src/lib/model/ids';
 import type { MapDocument } from '@/src/lib/model/mapDocument';
-import { canEditContent } from '@/src/lib/model/mapInfo';
+import { canEditContent, type Role } from '@/src/lib/model/mapInfo';
 import type { EntityPatch, Patch } from '@/src/lib/model/patch';
 import type { TextField } from '@/src/lib/model/records';
 
@@ -55,6 +55,16 @@ function repeatChanges(
   return acceptCommand(patches);
 }
 
+/** firestore.rules would again refuse an assignee who can no longer edit the map. */
+function omitFormerAssignees(changes: readonly Change[], roles: Record<string, Role>): Change[] {
+  return changes.flatMap((change): Change[] => {
+    if (change.entity !== 'tasks') return [change];
+    const { assigneeId, ...fields } = change.fields;
+    if (!assigneeId || canEditContent(roles[assigneeId])) return [change];
+    return Object.keys(fields).length > 0 ? [{ ...change, fields }] : [];
+  });
+}
+
 /** Submits a recovered edit again, and removes it from Recovered once it is queued. */
 export async function restoreEdit(
   engine: SyncEngine,
@@ -63,10 +73,11 @@ export async function restoreEdit(
 ): Promise<CommandResult> {
   const session = await engine.loadMap(edit.mapId);
   try {
-    const { phase, role, isComplete } = session.getStatus();
+    const { phase, role, isComplete, map } = session.getStatus();
     if (phase !== 'denied' && !isComplete) return RESTORE_REFUSALS.offline;
     if (!canEditContent(role)) return RESTORE_REFUSALS.noAccess;
-    const result = repeatChanges(session.document, edit.changes, generateId);
+    const changes = omitFormerAssignees(edit.changes, map?.roles ?? {});
+    const result = repeatChanges(session.document, changes, generateId);
     if (!result.ok) return result;
     const mapChanges = role === 'owner' ? edit.changes.filter((change) => change.entity === 'map') : [];
     if (result.patches.length + mapChanges.length === 0) return RESTORE_REFUSALS.obsolete;
