@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
 
-import { createNameAllocator, sanitizeFileName } from '@/src/lib/model/fileNames';
+import { createNameAllocator, sanitizeFileName, splitFileName } from '@/src/lib/model/fileNames';
 import { createId } from '@/src/lib/model/ids';
 import { isImageMime } from '@/src/lib/model/mimeTypes';
 
@@ -51,7 +51,9 @@ async function saveToPhotos(file: OutputFile): Promise<SaveResult> {
   const isWriteOnly = true;
   const { granted } = await requestPermissionsAsync(isWriteOnly, []);
   if (!granted) throw new PermissionDeniedError('savePhotos');
-  await Asset.create(writeTemporaryFile(file));
+  // The photo library takes a file's type from its extension.
+  const name = splitFileName(file.name).extension ? file.name : `${file.name}.${file.mime.split('/')[1]}`;
+  await Asset.create(writeTemporaryFile({ ...file, name }));
   return 'photos';
 }
 
