@@ -1,6 +1,6 @@
 import { hasChildren, type PlacedTopic } from '@/src/lib/model/layout/layoutNode';
 
-function areTopicsDrawnAlike(previous: PlacedTopic, next: PlacedTopic): boolean {
+function arePlacedTopicsEqual(previous: PlacedTopic, next: PlacedTopic): boolean {
   return (
     previous.x === next.x &&
     previous.y === next.y &&
@@ -22,5 +22,5 @@ export function arePlacedPropsEqual<Props extends { placed: PlacedTopic }>(
   for (const name in next) {
     if (name !== 'placed' && previous[name] !== next[name]) return false;
   }
-  return areTopicsDrawnAlike(previous.placed, next.placed);
+  return arePlacedTopicsEqual(previous.placed, next.placed);
 }

@@ -11,7 +11,7 @@ import type { PlacedTopic } from '@/src/lib/model/layout/layoutNode';
 import type { Scene } from './scene';
 
 /** The most topics that one frame mounts. */
-export const MOUNT_BUDGETS = { moving: 2, resting: 12, onScreen: 60 } as const;
+export const MOUNT_BUDGETS = { moving: 4, resting: 12, onScreen: 60 } as const;
 
 /** Keeps `mountedTopics` and the `mountBudget` new topics nearest to `center`, and defers the rest. */
 export function deferMounts(

@@ -1,17 +1,16 @@
 import { shallow } from 'zustand/shallow';
 
 import { ChangeEmitter } from '@/src/lib/model/changeEmitter';
-import { getConnectionCurves, type ConnectionCurve } from '@/src/lib/model/layout/connectionCurve';
 import { getContentBounds } from '@/src/lib/model/layout/contentBounds';
 import { containsRect, inflateRect, sortByDistance, type Rect } from '@/src/lib/model/layout/geometry';
 import type { PlacedTopic } from '@/src/lib/model/layout/layoutNode';
-import { MapLayout } from '@/src/lib/model/layout/mapLayout';
+import type { MapLayout } from '@/src/lib/model/layout/mapLayout';
 import type { MapDocument } from '@/src/lib/model/mapDocument';
 
 import { getUncoveredRect, getVisibleRect, isSameCamera } from './camera';
 import { getInitialCamera } from './cameraTargets';
 import type { CameraState } from './canvasTypes';
-import { anchorLayout } from './layoutAnchor';
+import { LiveLayout } from './liveLayout';
 import { deferMounts, deferOffScreenWork, MOUNT_BUDGETS } from './mountBudget';
 import { buildScene, getRenderScale, type Scene } from './scene';
 import { requiresLayout, requiresRedraw, type SceneSettings } from './sceneSettings';
@@ -41,17 +40,13 @@ export class SceneStore {
   camera: CameraState;
   /** Emitted by the view once it has rendered a new snapshot. */
   readonly commits = new ChangeEmitter();
-  private readonly mapLayout: MapLayout;
+  private readonly liveLayout: LiveLayout;
   /** Relative to the layout's origin. */
   private reportedCamera: CameraState;
-  private curves: ConnectionCurve[];
   /** The snapshot's scene before any of its topics were deferred. */
   private completeScene: Scene;
   private snapshot: SceneSnapshot;
   private revision = 0;
-  /** The last document revision whose changed topics were invalidated in the layout. */
-  private documentRevision: number;
-  private hasDocumentChanged = false;
   /** Topics off screen may still be drawn as they were before the last edit. */
   private hasOutdatedTopics = false;
   private isMoving = false;
@@ -67,10 +62,8 @@ export class SceneStore {
     public settings: SceneSettings,
     savedCamera?: CameraState,
   ) {
-    this.mapLayout = new MapLayout(document, settings);
-    this.documentRevision = document.revision;
-    this.curves = getConnectionCurves(this.mapLayout);
-    this.camera = getInitialCamera(this.mapLayout, settings.viewport, savedCamera);
+    this.liveLayout = new LiveLayout(document, settings);
+    this.camera = getInitialCamera(this.liveLayout.layout, settings.viewport, savedCamera);
     this.reportedCamera = this.camera;
     this.completeScene = this.buildCompleteScene();
     this.snapshot = this.createSnapshot(deferOffScreenWork(this.completeScene, [], this.getRegion(0)));
@@ -78,7 +71,7 @@ export class SceneStore {
 
   get layout(): MapLayout {
     this.applyPendingChanges();
-    return this.mapLayout;
+    return this.liveLayout.layout;
   }
 
   getSnapshot(): SceneSnapshot {
@@ -93,17 +86,9 @@ export class SceneStore {
 
   /** Follows the document until the returned function is called. */
   connect(onCameraSettle: (camera: CameraState) => void): () => void {
-    const { document } = this.mapLayout;
     this.onCameraSettle = onCameraSettle;
-    if (this.documentRevision !== document.revision) {
-      this.mapLayout.invalidateAll();
-      this.handleDocumentChange();
-    }
     this.scheduleSettle();
-    const unsubscribe = document.subscribe(({ topicIds, parentIds }) => {
-      this.mapLayout.invalidateTopics([...topicIds, ...parentIds]);
-      this.handleDocumentChange();
-    });
+    const unsubscribe = this.liveLayout.followDocument(() => this.handlePendingChange());
     return () => {
       unsubscribe();
       clearTimeout(this.settleTimer);
@@ -139,13 +124,7 @@ export class SceneStore {
   }
 
   getContentBounds(): Rect {
-    return getContentBounds(this.layout, this.curves);
-  }
-
-  private handleDocumentChange(): void {
-    this.documentRevision = this.mapLayout.document.revision;
-    this.hasDocumentChanged = true;
-    this.handlePendingChange();
+    return getContentBounds(this.layout, this.liveLayout.curves);
   }
 
   private handlePendingChange(): void {
@@ -156,8 +135,8 @@ export class SceneStore {
 
   private applyPendingChanges(): void {
     const { scene, settings: drawnSettings } = this.snapshot;
-    if (!this.hasDocumentChanged && this.settings === drawnSettings) return;
-    const isLayoutStale = this.hasDocumentChanged || requiresLayout(drawnSettings, this.settings);
+    if (!this.liveLayout.isStale && this.settings === drawnSettings) return;
+    const isLayoutStale = this.liveLayout.isStale || requiresLayout(drawnSettings, this.settings);
     // A new selection may not have been visible before this change, so it cannot be the anchor.
     if (isLayoutStale) this.updateLayout(drawnSettings.selectedTopicId);
     const isRedrawRequired = isLayoutStale || requiresRedraw(drawnSettings, this.settings);
@@ -166,14 +145,11 @@ export class SceneStore {
 
   private updateLayout(selectedTopicId: string | null): void {
     const { topics } = this.completeScene;
-    this.hasDocumentChanged = false;
-    this.mapLayout.setOptions(this.settings);
-    anchorLayout(this.mapLayout, [
+    this.liveLayout.applyChanges(this.settings, [
       ...(this.preferredAnchor ? [this.preferredAnchor] : []),
       ...topics.filter(({ id }) => id === selectedTopicId),
       ...sortByDistance(topics, this.camera),
     ]);
-    this.curves = getConnectionCurves(this.mapLayout);
   }
 
   private getRegion(margin: number): Rect {
@@ -183,12 +159,12 @@ export class SceneStore {
   private buildCompleteScene(): Scene {
     const { theme, spotlightTopicId } = this.settings;
     const region = this.getRegion(SCENE_MARGIN);
-    return buildScene(this.mapLayout, {
+    return buildScene(this.liveLayout.layout, {
       region,
       scale: this.camera.scale,
       theme,
       spotlightTopicId,
-      curves: this.curves,
+      curves: this.liveLayout.curves,
     });
   }
 
@@ -229,16 +205,14 @@ export class SceneStore {
 
   private drawFrame(): void {
     const mountedTopics = this.getSnapshot().scene.topics;
-    const isRebuilding = this.isSceneStale();
-    if (isRebuilding) this.completeScene = this.buildCompleteScene();
-    this.hasOutdatedTopics = false;
+    if (this.isSceneStale()) this.completeScene = this.buildCompleteScene();
     const mountBudget = this.getFrameMountBudget();
-    // A moving frame has no time both to rebuild the scene and to mount topics.
-    const canMount = mountBudget > 0 && !(isRebuilding && this.isMoving);
-    const scene = deferMounts(this.completeScene, mountedTopics, canMount ? mountBudget : 0, this.camera);
-    if (mountBudget > 0 && (!canMount || scene.deferredTopics.length > 0)) this.requestFrame();
+    const scene = deferMounts(this.completeScene, mountedTopics, mountBudget, this.camera);
+    if (scene.deferredTopics.length > 0 && mountBudget > 0) this.requestFrame();
     // A frame that may not mount does not unmount either, which leaves it only the vector layer to update.
-    this.publishScene(canMount ? scene : { ...scene, topics: mountedTopics });
+    const keepsTopics = mountBudget === 0 && !this.hasOutdatedTopics;
+    this.hasOutdatedTopics = false;
+    this.publishScene(keepsTopics ? { ...scene, topics: mountedTopics } : scene);
   }
 
   private redrawScene(): Scene {
