@@ -51,9 +51,15 @@ function EditorContent(): ReactElement {
   );
 }
 
-function MapEditor({ mapId }: { mapId: string }): ReactElement | null {
+function MapEditor({ mapId }: { mapId: string }): ReactElement {
   const editor = useOpenEditor(mapId);
-  if (!editor) return null;
+  // A preloaded map's editor is normally ready before the placeholder would mount.
+  if (!editor)
+    return (
+      <DeferredMount>
+        <EditorPlaceholder phase="loading" />
+      </DeferredMount>
+    );
   return (
     <EditorContext value={editor}>
       <EditorContent />

@@ -1,14 +1,12 @@
-import { router } from 'expo-router';
 import { memo, useEffect, useRef, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { colors, spacing } from '@/constants/tokens';
 import { useUserId } from '@/src/lib/account/session';
-import { preloadMap } from '@/src/lib/maps/preloadMap';
 import type { MapActions } from '@/src/lib/maps/useMapActions';
 import type { ListedMap } from '@/src/lib/maps/useMaps';
-import { useSyncEngine } from '@/src/lib/mapSync/syncContext';
+import { useOpenMap } from '@/src/lib/maps/useOpenMap';
 import { formatEditTime } from '@/src/lib/model/mapList';
 import { ROLE_LABELS } from '@/src/lib/model/sharing/members';
 import { showMenu } from '@/src/lib/overlays/dialogs';
@@ -27,7 +25,7 @@ interface MyMapRowProps {
 
 export const MyMapRow = memo(function MyMapRow({ map, now, actionsRef }: MyMapRowProps): ReactElement {
   const role = map.roles[useUserId()] ?? 'viewer';
-  const engine = useSyncEngine();
+  const openMap = useOpenMap();
   const isOwner = role === 'owner';
   const swipeableRef = useRef<SwipeableMethods>(null);
   const isSwipingRef = useRef(false);
@@ -43,11 +41,9 @@ export const MyMapRow = memo(function MyMapRow({ map, now, actionsRef }: MyMapRo
   const editTime = formatEditTime(map.updatedAt, now);
   const editCaption = isOwner ? `Edited ${editTime}` : editTime;
 
-  async function openMap(): Promise<void> {
+  function handlePress(): void {
     // A swipe with a mouse also ends in a press.
-    if (isSwipingRef.current) return;
-    await preloadMap(engine, map.id);
-    router.navigate(`/map/${map.id}`);
+    if (!isSwipingRef.current) void openMap(map.id);
   }
 
   function showRowMenu(): void {
@@ -95,7 +91,7 @@ export const MyMapRow = memo(function MyMapRow({ map, now, actionsRef }: MyMapRo
         caption={map.isPending ? 'Waiting to sync' : editCaption}
         captionPrefix={isOwner ? undefined : map.ownerName}
         badge={<Badge label={ROLE_LABELS[role]} variant={isOwner ? 'accent' : 'neutral'} />}
-        onPress={() => void openMap()}
+        onPress={handlePress}
         onMenu={showRowMenu}
       />
     </Swipeable>

@@ -1,12 +1,10 @@
-import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/constants/tokens';
 import { AppText } from '@/src/components/AppText';
 import { Touchable } from '@/src/components/Touchable';
-import { preloadMap } from '@/src/lib/maps/preloadMap';
-import { useSyncEngine } from '@/src/lib/mapSync/syncContext';
+import { useOpenMap } from '@/src/lib/maps/useOpenMap';
 import { RECORD_DEFAULTS } from '@/src/lib/model/records';
 import { PRIORITY_LABELS } from '@/src/lib/model/taskPriority';
 import { getTopicLabel } from '@/src/lib/model/text';
@@ -30,17 +28,11 @@ export const MyTaskRow = memo(function MyTaskRow({
   isLast,
   ...task
 }: MyTaskRowProps): ReactElement {
-  const engine = useSyncEngine();
+  const openMap = useOpenMap();
   const toggleTask = useTaskToggle();
   const { mapId, mapTitle, topicId, priority, done } = task;
   const title = getTopicLabel(task.topicText);
   const hasDefaultPriority = priority === RECORD_DEFAULTS.tasks.priority;
-
-  async function openTopic(): Promise<void> {
-    await preloadMap(engine, mapId);
-    router.navigate({ pathname: '/map/[id]', params: { id: mapId, topic: topicId } });
-  }
-
   return (
     <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
       <Touchable
@@ -54,7 +46,7 @@ export const MyTaskRow = memo(function MyTaskRow({
       </Touchable>
       <Touchable
         accessibilityHint="Opens the topic on its map"
-        onPress={() => void openTopic()}
+        onPress={() => void openMap(mapId, topicId)}
         style={styles.summary}
       >
         <View style={styles.texts}>

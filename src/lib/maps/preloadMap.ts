@@ -1,9 +1,9 @@
 import { waitUntil } from '@/src/lib/sync/concurrency';
 import type { SyncEngine } from '@/src/lib/sync/syncEngine';
 
-/** Short enough to go unnoticed. A map that takes longer keeps loading behind the editor's spinner. */
+/** Bounds the wait for storage, but not the parsing of what it returned. A slower read continues in the editor. */
 export const PRELOAD_TIMEOUT_MS = 50;
-/** By then the editor has opened a session of its own. */
+/** Covers the time until the editor opens its own session. */
 export const PRELOAD_RELEASE_DELAY_MS = 500;
 
 /** Reads the device's copy of a map. Await it before navigating, so that the editor mounts with the map. */

@@ -19,10 +19,10 @@ test('a preloaded map is ready when it is opened', async () => {
 });
 
 test('a slow read is not awaited past the timeout', async () => {
-  const onResolved = jest.fn(() => owner.engine.openMap(MAP_ID).getStatus().phase);
-  void preloadMap(owner.engine, MAP_ID).then(onResolved);
+  const preload = preloadMap(owner.engine, MAP_ID);
   await jest.advanceTimersByTimeAsync(PRELOAD_TIMEOUT_MS);
-  expect(onResolved).toHaveReturnedWith('loading');
+  await preload;
+  expect(owner.engine.openMap(MAP_ID).getStatus().phase).toBe('loading');
 });
 
 test('a preloaded map that is never opened is unloaded', async () => {
