@@ -60,11 +60,14 @@ test('saveFile adds a picture to the photo library with write-only permission', 
   expect(Asset.create).toHaveBeenCalledWith(expect.stringMatching(/\/Launch\.png$/));
 });
 
-test('saveFile gives a picture without an extension that of its type', async () => {
-  requestPermissionsAsync.mockResolvedValue({ granted: true });
-  await saveFile({ ...PICTURE, name: 'Scan' });
-  expect(Asset.create).toHaveBeenCalledWith(expect.stringMatching(/\/Scan\.png$/));
-});
+test.each(['Scan', 'Logo-v1.2'])(
+  'saveFile gives the picture "%s" the extension of its type',
+  async (name) => {
+    requestPermissionsAsync.mockResolvedValue({ granted: true });
+    await saveFile({ ...PICTURE, name });
+    expect(Asset.create).toHaveBeenCalledWith(expect.stringContaining(`/${name}.png`));
+  },
+);
 
 test('saveFile rejects when the photo permission is denied', async () => {
   requestPermissionsAsync.mockResolvedValue({ granted: false });

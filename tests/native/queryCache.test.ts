@@ -58,6 +58,14 @@ test('a cache that shrinks leaves none of its old text', async () => {
   expect((await readRowValues()).map((value) => value.includes('漢'))).toEqual([false]);
 });
 
+test('a failed write is repeated on the next change to any query', async () => {
+  const { saveQuery } = launchCache();
+  AsyncStorage.multiSet.mockRejectedValueOnce(new Error('The disk is full'));
+  await saveQuery('Stored');
+  await saveQuery('live', ['liveStatus']);
+  expect(await launchCache().restoreQuery()).toBe('Stored');
+});
+
 test('a change to a query that is not stored writes nothing', async () => {
   const { saveQuery } = launchCache();
   await saveQuery('Stored');

@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { shallow } from 'zustand/shallow';
 
 import { useEditor } from '@/src/lib/editor/editorContext';
 import { usePresence } from '@/src/lib/sharing/usePresence';
@@ -9,7 +8,8 @@ export function PresenceSync(): null {
   const { store } = useEditor();
   const peers = usePresence();
   useEffect(() => {
-    if (!shallow(peers, store.getState().peers)) store.setState({ peers });
+    // Replacing one empty list with another would re-render the scene.
+    if (peers.length > 0 || store.getState().peers.length > 0) store.setState({ peers });
   }, [store, peers]);
   return null;
 }

@@ -3,9 +3,9 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
 
-import { createNameAllocator, sanitizeFileName, splitFileName } from '@/src/lib/model/fileNames';
+import { createNameAllocator, sanitizeFileName } from '@/src/lib/model/fileNames';
 import { createId } from '@/src/lib/model/ids';
-import { isImageMime } from '@/src/lib/model/mimeTypes';
+import { addImageExtension, isImageMime } from '@/src/lib/model/mimeTypes';
 
 import { PermissionDeniedError, type OutputFile, type SaveResult } from './fileTypes';
 
@@ -52,8 +52,7 @@ async function saveToPhotos(file: OutputFile): Promise<SaveResult> {
   const { granted } = await requestPermissionsAsync(isWriteOnly, []);
   if (!granted) throw new PermissionDeniedError('savePhotos');
   // The photo library takes a file's type from its extension.
-  const name = splitFileName(file.name).extension ? file.name : `${file.name}.${file.mime.split('/')[1]}`;
-  await Asset.create(writeTemporaryFile({ ...file, name }));
+  await Asset.create(writeTemporaryFile({ ...file, name: addImageExtension(file.name, file.mime) }));
   return 'photos';
 }
 

@@ -58,13 +58,18 @@ export function createQueryClient(): QueryClient {
 }
 
 function createPersister(userId: string): Persister {
+  let persistedValues: unknown[] | undefined;
   const persister = createAsyncStoragePersister({
     storage: createChunkedStorage(AsyncStorage),
     key: `${getAccountKeyPrefix(userId)}queries`,
     throttleTime: PERSIST_THROTTLE_MS,
     deserialize: (text) => persistedClientSchema.parse(JSON.parse(text)) as PersistedClient,
+    // Called after a failed write, which the next change to any query then repeats.
+    retry: () => {
+      persistedValues = undefined;
+      return undefined;
+    },
   });
-  let persistedValues: unknown[] | undefined;
   return {
     ...persister,
     // Called for a change to any query, also one that is not stored, and each write serialises all of them.

@@ -17,15 +17,13 @@ export function startPresenceHeartbeat(
   initialTopicId: string | null,
 ): PresenceHeartbeat {
   let selectedTopicId = initialTopicId;
+  let sentTopicId = initialTopicId;
   let isWriting = false;
   let sendTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function sendSelection(): Promise<void> {
-    clearTimeout(sendTimer);
-    sendTimer = undefined;
     if (isWriting) return;
     isWriting = true;
-    let sentTopicId: string | null;
     do {
       sentTopicId = selectedTopicId;
       await write(sentTopicId);
@@ -33,20 +31,23 @@ export function startPresenceHeartbeat(
     isWriting = false;
   }
 
-  function setSelection(topicId: string | null): void {
-    if (topicId === selectedTopicId) return;
-    selectedTopicId = topicId;
-    sendTimer ??= setTimeout(sendSelection, SELECTION_SEND_DELAY_MS);
+  function sendChangedSelection(): void {
+    clearTimeout(sendTimer);
+    sendTimer = undefined;
+    if (selectedTopicId !== sentTopicId) void sendSelection();
   }
 
   void sendSelection();
   const heartbeatTimer = setInterval(sendSelection, PRESENCE_HEARTBEAT_MS);
   return {
-    setSelection,
+    setSelection(topicId) {
+      selectedTopicId = topicId;
+      sendTimer ??= setTimeout(sendChangedSelection, SELECTION_SEND_DELAY_MS);
+    },
     stop() {
       clearInterval(heartbeatTimer);
-      setSelection(null);
-      if (sendTimer !== undefined) void sendSelection();
+      selectedTopicId = null;
+      sendChangedSelection();
     },
   };
 }

@@ -24,12 +24,6 @@ function subscribeToPendingPatches(engine: SyncEngine, listener: (patches: MapPa
   return engine.subscribeToQueuedPatches(listener);
 }
 
-/** False for most edits, which therefore cost nothing however long the list is. */
-function canAffectTask(engine: SyncEngine, { mapId, patch }: MapPatch): boolean {
-  const document = engine.getOpenDocument(mapId);
-  return !document || document.getRecord('tasks', patch.id) !== undefined;
-}
-
 /** The reply can predate any patch that was pending during the call, so those patches are applied to it. */
 async function fetchMyTasks(client: QueryClient, engine: SyncEngine, userId: string): Promise<MyTask[]> {
   const patchBatches: MapPatch[][] = [];
@@ -67,11 +61,15 @@ export function subscribeToLocalTaskChanges(
 
   let hasUnconfirmedChanges = false;
   const unsubscribeFromPatches = subscribeToPendingPatches(engine, (patches) => {
-    const taskPatches = patches.filter((patch) => canAffectTask(engine, patch));
-    if (taskPatches.length === 0) return;
     const cachedTasks = client.getQueryData<MyTask[]>(MY_TASKS_KEY) ?? [];
+    const listedTopicIds = new Set(cachedTasks.map(({ topicId }) => topicId));
+    // Most patches concern no task of this user, and need not rebuild and compare the list.
+    const taskPatches = patches.filter(
+      ({ mapId, patch }) => listedTopicIds.has(patch.id) || findTaskInOpenMap(mapId, patch.id),
+    );
+    if (taskPatches.length === 0) return;
     const tasks = applyPatchesToMyTasks(cachedTasks, taskPatches, userId, findTaskInOpenMap);
-    // Setting equal data would still write the whole query cache to storage.
+    // An equal list needs no confirming request.
     if (replaceEqualDeep(cachedTasks, tasks) === cachedTasks) return;
     client.setQueryData(MY_TASKS_KEY, tasks);
     hasUnconfirmedChanges = true;

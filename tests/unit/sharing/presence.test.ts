@@ -50,6 +50,7 @@ describe('PresenceTracker', () => {
 });
 
 describe('startPresenceHeartbeat', () => {
+  const WRITE_DURATION_MS = 40;
   let sentTopicIds;
   let heartbeat;
 
@@ -57,7 +58,7 @@ describe('startPresenceHeartbeat', () => {
     sentTopicIds = [];
     const write = (topicId) => {
       sentTopicIds.push(topicId);
-      return new Promise((resolve) => setTimeout(resolve, 100));
+      return new Promise((resolve) => setTimeout(resolve, WRITE_DURATION_MS));
     };
     heartbeat = startPresenceHeartbeat(write, 'a');
   });
@@ -79,6 +80,13 @@ describe('startPresenceHeartbeat', () => {
     heartbeat.setSelection('c');
     await jest.advanceTimersByTimeAsync(1_000);
     expect(sentTopicIds).toEqual(['a', 'c']);
+  });
+
+  test('sends a selection made late in a write once', async () => {
+    await jest.advanceTimersByTimeAsync(WRITE_DURATION_MS - 1);
+    heartbeat.setSelection('b');
+    await jest.advanceTimersByTimeAsync(1_000);
+    expect(sentTopicIds).toEqual(['a', 'b']);
   });
 
   test('stopping clears the selection and ends the heartbeat', async () => {

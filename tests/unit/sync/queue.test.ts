@@ -72,7 +72,7 @@ describe('offline edits', () => {
     expect(reportedTexts).toEqual(['H', 'Hall']);
   });
 
-  test("of a map's title and theme are in the summary", async () => {
+  test("put a map's new title and theme in the summary", async () => {
     const { engine } = await sync.launchOfflineClient('owner');
     await sync.runUntilIdle(engine.updateMap(MAP_ID, { title: 'Renamed' }));
     await sync.runUntilIdle(engine.updateMap(MAP_ID, { themeId: 'paper' }));

@@ -58,6 +58,13 @@ test("an unsent rename of a task's topic is in the list at once", () => {
   expect(getQueryState().data).toMatchObject([{ topicText: 'Renamed' }]);
 });
 
+test("a rename reaches a listed task that the map's copy does not have yet", () => {
+  const { document, submitCommand, getQueryState } = createTaskCache();
+  document.setRecords([{ entity: 'tasks', id: 'A', record: undefined }]);
+  submitCommand(setTextField(document, 'A', 'text', 'Renamed', 'A'));
+  expect(getQueryState().data).toMatchObject([{ topicText: 'Renamed' }]);
+});
+
 test('an unsent new task survives a reply that lacks it', async () => {
   const { document, submitCommand, fetchTasks } = createTaskCache();
   submitCommand(addTask(document, 'B', 'sam'));

@@ -51,7 +51,7 @@ function getPastePlacement(editor: Editor, topicId: string): Placement {
   if (!placement) return { parentId: topicId };
   return {
     parentId: placement.parentId,
-    index: editor.document.getChildIds(placement.parentId).indexOf(topicId),
+    index: editor.document.getSiblingIndex(topicId),
   };
 }
 

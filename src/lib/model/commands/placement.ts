@@ -67,6 +67,6 @@ export function getLighterSide(weights: SideWeights): BranchSide {
 export function getPlacementAfter(document: MapDocument, topicId: string): Placement | null {
   const parentId = document.getParentId(topicId);
   if (parentId === null) return null;
-  const index = document.getChildIds(parentId).indexOf(topicId) + 1;
+  const index = document.getSiblingIndex(topicId) + 1;
   return { parentId, index, side: parentId === ROOT_TOPIC_ID ? document.getBranchSide(topicId) : undefined };
 }

@@ -14,7 +14,7 @@ export function getAdjacentSiblingId(
   const parentId = document.getParentId(topicId);
   if (parentId === null) return undefined;
   const siblingIds = document.getChildIds(parentId);
-  return siblingIds[siblingIds.indexOf(topicId) + (direction === 'up' ? -1 : 1)];
+  return siblingIds[document.getSiblingIndex(topicId) + (direction === 'up' ? -1 : 1)];
 }
 
 /** Moves a topic past its adjacent sibling. */
@@ -27,7 +27,7 @@ export function shiftTopic(
   const siblingId = getAdjacentSiblingId(document, topicId, direction);
   if (parentId === null || siblingId === undefined)
     return refuseCommand(`This topic can't move further ${direction}.`);
-  return moveTopic(document, topicId, { parentId, index: document.getChildIds(parentId).indexOf(siblingId) });
+  return moveTopic(document, topicId, { parentId, index: document.getSiblingIndex(siblingId) });
 }
 
 /** Makes a topic the last child of the sibling above it. */
