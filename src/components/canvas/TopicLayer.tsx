@@ -34,28 +34,29 @@ export function TopicLayer({
   overlay,
 }: TopicLayerProps): ReactElement {
   const { topics, theme, spotlightTopicId } = scene;
-  const topicViews = useMemo(
-    () =>
-      topics.map((placed) => (
-        <TopicView
-          key={placed.id}
-          placed={placed}
-          theme={theme}
-          renderScale={renderScale}
-          isSelected={placed.id === selectedTopicId}
-          isDimmed={placed.id === draggedTopicId || isTopicDimmed(placed, spotlightTopicId)}
-          onAccessibilityAction={onAccessibilityAction}
-        />
-      )),
+  const topicTree = useMemo(
+    () => (
+      <View role="tree" aria-label="Topics" style={canvasStyles.origin}>
+        {topics.map((placed) => (
+          <TopicView
+            key={placed.id}
+            placed={placed}
+            theme={theme}
+            renderScale={renderScale}
+            isSelected={placed.id === selectedTopicId}
+            isDimmed={placed.id === draggedTopicId || isTopicDimmed(placed, spotlightTopicId)}
+            onAccessibilityAction={onAccessibilityAction}
+          />
+        ))}
+      </View>
+    ),
     [topics, theme, renderScale, selectedTopicId, draggedTopicId, spotlightTopicId, onAccessibilityAction],
   );
   return (
     // The key remounts the views at a new render scale, where they would otherwise glide to their new offsets.
     <View key={renderScale} style={[canvasStyles.origin, { transform: [{ scale: 1 / renderScale }] }]}>
       {underlay}
-      <View role="tree" aria-label="Topics" style={canvasStyles.origin}>
-        {topicViews}
-      </View>
+      {topicTree}
       {scene.curves.map((curve) => (
         <ConnectionLabel
           key={curve.connection.id}

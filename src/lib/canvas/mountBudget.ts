@@ -23,7 +23,9 @@ export function deferMounts(
   const mountedIds = new Set(mountedTopics.map(({ id }) => id));
   const newTopics = scene.topics.filter(({ id }) => !mountedIds.has(id));
   if (newTopics.length <= mountBudget) return scene;
-  const deferredTopics = new Set(sortByDistance(newTopics, center).slice(mountBudget));
+  const deferredTopics = new Set(
+    mountBudget === 0 ? newTopics : sortByDistance(newTopics, center).slice(mountBudget),
+  );
   return {
     ...scene,
     topics: scene.topics.filter((placed) => !deferredTopics.has(placed)),
