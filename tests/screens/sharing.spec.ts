@@ -73,6 +73,19 @@ test("presence and a member's Share sheet", async ({ admin, openApp }) => {
   await captureScreen(page, 'share-member');
 });
 
+test('many teammates on one topic', async ({ admin, openApp }) => {
+  const map = await seedTeamMap(admin);
+  const guests = await Promise.all(
+    ['Kim Ito', 'Lou Marsh', 'Noor Aziz'].map((displayName) => seedAccount(admin, { displayName })),
+  );
+  for (const { email } of guests) await map.callAsOwner('inviteMember', { email, role: 'editor' });
+  for (const peer of [map.editor, map.viewer, ...guests])
+    await map.seedPresence(peer, 'Research', getFutureTime());
+  const page = await openApp(map.owner, map.path);
+  await expect(page.getByTestId('map-canvas').getByText('+2')).toBeVisible();
+  await captureScreen(page, 'share-presence-one-topic');
+});
+
 test('invitation links', async ({ admin, openApp }) => {
   const map = await seedTeamMap(admin);
   const [guest, other] = await Promise.all([seedAccount(admin), seedAccount(admin)]);
