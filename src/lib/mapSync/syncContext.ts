@@ -1,5 +1,4 @@
 import { createContext, use, useSyncExternalStore } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 
 import type { RecoveredEdit } from '@/src/lib/sync/recovered/recoveredStore';
 import type { SyncEngine } from '@/src/lib/sync/syncEngine';
@@ -13,11 +12,10 @@ export function useSyncEngine(): SyncEngine {
   return engine;
 }
 
-/** The summary changes with every edit. This re-renders when the selected value changes by shallow comparison. */
+/** `select` must return a primitive or a part of the summary, not a new object. */
 export function useSyncSummary<Value>(select: (summary: SyncSummary) => Value): Value {
   const engine = useSyncEngine();
-  const selectShallow = useShallow(select);
-  return useSyncExternalStore(engine.subscribe, () => selectShallow(engine.getSummary()));
+  return useSyncExternalStore(engine.subscribe, () => select(engine.getSummary()));
 }
 
 export function useRecoveredEdits(): readonly RecoveredEdit[] {
